@@ -1,0 +1,11 @@
+import { roundedProduct } from './numbers.js';
+
+export const toCents = dollars => Math.round(dollars * 100);
+
+export const toDollars = cents => cents / 100;
+
+export const lineCents = ({ qty, unitPrice }) =>
+  roundedProduct([qty, toCents(unitPrice)]);
+
+export const totalCents = lines =>
+  lines.reduce((total, line) => total + lineCents(line), 0);

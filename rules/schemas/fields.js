@@ -1,0 +1,87 @@
+import { number, string } from 'yup';
+import { readDay } from '../dates.js';
+import {
+  MAX_DOLLARS,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '../limits.js';
+import { MAX_DECIMALS, readNumber } from '../numbers.js';
+
+// The kinds of field that forms and requests share. Each takes what people
+// type, and is optional until `.required(sentence)`; left blank, it is null.
+
+const isBlank = typed => typeof typed === 'string' && typed.trim() === '';
+const blankAsNull = (value, typed) => (isBlank(typed) ? null : value);
+
+const limitedText = longest =>
+  string()
+    .typeError('Enter text here.')
+    .max(longest, `Use at most ${longest} characters.`)
+    .nullable();
+
+export const text = (longest = MAX_NAME_LENGTH) =>
+  limitedText(longest).trim().transform(blankAsNull);
+
+export const longText = () => text(MAX_NOTE_LENGTH);
+
+export const email = () =>
+  text(MAX_EMAIL_LENGTH)
+    .lowercase()
+    .email('Enter an email address, such as name@example.com.');
+
+export const password = () =>
+  limitedText(MAX_PASSWORD_LENGTH).transform(blankAsNull);
+
+export const newPassword = () =>
+  password().min(
+    MIN_PASSWORD_LENGTH,
+    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  );
+
+export const recordId = () =>
+  text().lowercase().uuid('That is not the id of a record.');
+
+/** One of an enum's spellings, in any case. */
+export const choice = values =>
+  text()
+    .transform(
+      value =>
+        values.find(known => known.toLowerCase() === value?.toLowerCase?.()) ??
+        value,
+    )
+    .oneOf(values, `Choose one of: ${values.join(', ')}.`);
+
+export const decimal = (decimals = MAX_DECIMALS) =>
+  number()
+    .transform((value, typed) =>
+      typeof typed === 'string' ? (readNumber(typed).value ?? NaN) : value,
+    )
+    .transform(blankAsNull)
+    .typeError(({ originalValue }) => readNumber(`${originalValue}`).problem)
+    .test(
+      'decimals',
+      decimals ? `Use at most ${decimals} decimals.` : 'Enter a whole number.',
+      value => value == null || Number(value.toFixed(decimals)) === value,
+    )
+    .nullable();
+
+export const wholeNumber = () => decimal(0);
+
+export const dollars = () =>
+  decimal(2)
+    .min(0, 'The amount cannot be negative.')
+    .max(MAX_DOLLARS, 'The amount is too large.');
+
+/** A calendar day, as `2027-01-06` however it was spelled. */
+export const day = () =>
+  text()
+    .transform(value =>
+      typeof value === 'string' ? (readDay(value).value ?? value) : value,
+    )
+    .test('day', (value, { createError }) => {
+      const message = value && readDay(value).problem;
+      return message ? createError({ message: () => message }) : true;
+    });

@@ -1,0 +1,36 @@
+/** Each receipt status, with the statuses that follow it in the normal flow. */
+const NEXT_STATUSES = {
+  Registered: ['Received'],
+  Received: ['InstructionGiven'],
+  InstructionGiven: ['Located', 'Missing'],
+  Located: ['Packed'],
+  Missing: ['Located'],
+  Packed: ['Shipped'],
+  Shipped: ['Delivered'],
+  Delivered: [],
+};
+
+export const RECEIPT_STATUSES = Object.keys(NEXT_STATUSES);
+export const TRACKING_STATUSES = ['Expected', 'Arrived', 'Damaged', 'Linked'];
+
+export const RECEIPT_TABS = {
+  pending: RECEIPT_STATUSES.slice(0, RECEIPT_STATUSES.indexOf('Shipped')),
+  shipped: RECEIPT_STATUSES.slice(RECEIPT_STATUSES.indexOf('Shipped')),
+};
+
+export const AWAITING_PICK = ['InstructionGiven', 'Missing'];
+
+/** Any other step is a correction, which needs a note. */
+export const isNextStep = (from, to) => NEXT_STATUSES[from].includes(to);
+
+export const needsSignature = status =>
+  status === 'Received' || status === 'Delivered';
+
+export const acceptsInstruction = status =>
+  status === 'Received' || status === 'InstructionGiven';
+
+/** How users read an enum: "InstructionGiven" is "Instruction given". */
+export function inWords(value) {
+  const words = value.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+  return words[0].toUpperCase() + words.slice(1);
+}
