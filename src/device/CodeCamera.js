@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  useCodeScanner,
+} from 'react-native-vision-camera';
+import { CAMERA_DENIED, CAMERA_FAILED, NO_CAMERA } from './common/sentences';
+import { SYMBOLOGIES } from './common/symbologies';
+import { useInFront } from './native/useInFront';
+
+const CODE_TYPES = Object.keys(SYMBOLOGIES);
+
+// A Pro iPhone's main lens cannot focus close up. Given both, iOS switches by itself.
+const LENSES = {
+  physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera'],
+};
+
+// Android lists its cameras a moment after the app starts.
+const CAMERA_LIST_MS = 2000;
+
+const toCode = ({ value, type }) => ({
+  value,
+  symbology: type === 'upce' ? 'upc-e' : type,
+});
+
+export default function CodeCamera({ active, torch, onCodes, onError, style }) {
+  const device = useCameraDevice('back', LENSES);
+  const running = useInFront() && active;
+  const codeScanner = useCodeScanner({
+    codeTypes: CODE_TYPES,
+    onCodeScanned(found) {
+      const codes = found.filter(code => code.value).map(toCode);
+      if (running && codes.length > 0) {
+        onCodes(codes);
+      }
+    },
+  });
+
+  const reportNoCamera = useEffectEvent(() => onError(NO_CAMERA));
+  useEffect(() => {
+    if (!device) {
+      const timer = setTimeout(() => reportNoCamera(), CAMERA_LIST_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [device]);
+
+  if (!device) {
+    return <View style={style} />;
+  }
+  return (
+    <Camera
+      style={style}
+      device={device}
+      zoom={device.neutralZoom}
+      isActive={running}
+      torch={torch && running && device.hasTorch ? 'on' : 'off'}
+      codeScanner={codeScanner}
+      // The default surface does not slide or clip with the screen around it.
+      androidPreviewViewType="texture-view"
+      onError={({ code }) =>
+        onError(code.startsWith('permission/') ? CAMERA_DENIED : CAMERA_FAILED)
+      }
+    />
+  );
+}

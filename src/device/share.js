@@ -1,0 +1,28 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  mkdir,
+} from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+import { STORAGE_FULL } from './common/sentences';
+import { fileUri } from './files';
+import { diskIsFull, pathOfUri, removePath, uriOfPath } from './native/disk';
+
+export async function shareFile({ name, as, type }) {
+  const source = pathOfUri(await fileUri(name));
+  // Android shares only from the cache. The copy stays until the next share,
+  // because the receiving app may read it after the sheet has closed.
+  const folder = `${CachesDirectoryPath}/shared`;
+  const copy = `${folder}/${as.replace(/[^\w.-]+/g, '-')}`;
+  try {
+    await removePath(folder);
+    await mkdir(folder);
+    await copyFile(source, copy);
+    await Share.open({ url: uriOfPath(copy), type, failOnCancel: false });
+  } catch (cause) {
+    const sentence = (await diskIsFull())
+      ? STORAGE_FULL
+      : 'The file could not be shared. Try again.';
+    throw new Error(sentence, { cause });
+  }
+}
