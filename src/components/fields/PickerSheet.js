@@ -1,0 +1,115 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { colors, hairline, space } from '../../theme';
+import Row from '../cards/Row';
+import IconButton from '../controls/IconButton';
+import SearchField from '../controls/SearchField';
+import Frame from '../page/Frame';
+import List from '../page/List';
+import TitleBand from '../page/TitleBand';
+
+// "peru" finds "Perú".
+const folded = text =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+
+function matching(options, search) {
+  const wanted = folded(search);
+  const items = options.filter(({ label, detail = '' }) =>
+    folded(`${label} ${detail}`).includes(wanted),
+  );
+  return { data: { items } };
+}
+
+export default function PickerSheet({
+  title,
+  options,
+  query,
+  toOption = option => option,
+  onSearch,
+  selected = [],
+  onPick,
+  onClose,
+  empty = { title: 'Nothing to choose from' },
+  footer,
+}) {
+  const [search, setSearch] = useState('');
+  const forgetSearch = useEffectEvent(() => onSearch?.(''));
+  useEffect(() => () => forgetSearch(), []);
+
+  function renderItem(item) {
+    const option = toOption(item);
+    return (
+      <View style={styles.line}>
+        <Row
+          title={option.label}
+          detail={option.detail}
+          right={option.right}
+          selected={selected.includes(option.value)}
+          onPress={() => onPick(item, option)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Modal
+      aria-label={title}
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Frame footer={footer}>
+        <TitleBand
+          title={title}
+          left={
+            <IconButton
+              icon={X}
+              label="Close"
+              tone="inverse"
+              onPress={onClose}
+            />
+          }
+        />
+        <View style={styles.search}>
+          <SearchField
+            label="Search"
+            value={search}
+            onChange={text => {
+              setSearch(text);
+              onSearch?.(text);
+            }}
+          />
+        </View>
+        <List
+          flush
+          query={options ? matching(options, search) : query}
+          keyOf={item => toOption(item).value}
+          renderItem={renderItem}
+          empty={search ? NO_MATCH : empty}
+        />
+      </Frame>
+    </Modal>
+  );
+}
+
+const NO_MATCH = {
+  icon: SearchX,
+  title: 'No match',
+  message: 'Check the spelling, or type less.',
+};
+
+const styles = StyleSheet.create({
+  search: { padding: space.md },
+  line: {
+    ...hairline,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import Empty from '../feedback/Empty';
+import Loading from '../feedback/Loading';
+import Notice from '../feedback/Notice';
+import NoData from './NoData';
+import usePullToRefresh from './usePullToRefresh';
+
+// Otherwise a row added at the top stays out of sight.
+const FOLLOW_THE_TOP = { disabled: true };
+
+export default function List({
+  query,
+  renderItem,
+  keyOf = item => item.id,
+  header,
+  empty,
+  flush,
+}) {
+  const refreshControl = usePullToRefresh(query);
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = query;
+  const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
+  const more =
+    error && !isFetching ? (
+      <Notice
+        tone="waiting"
+        message="The rest did not load."
+        action={{ label: 'Try again', onPress: loadMore }}
+      />
+    ) : (
+      isFetching && <Loading />
+    );
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={data?.items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => (
+          <View style={!flush && styles.item}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          header ? <View style={styles.item}>{header}</View> : null
+        }
+        ListEmptyComponent={
+          data ? <Empty {...empty} /> : <NoData query={query} />
+        }
+        ListFooterComponent={
+          <View style={styles.item}>{!!hasNextPage && more}</View>
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  item: { gap: space.md, paddingHorizontal: space.md, paddingTop: space.md },
+});

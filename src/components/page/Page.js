@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import IconButton from '../controls/IconButton';
+import BrandBand from './BrandBand';
+import Frame from './Frame';
+import NoData from './NoData';
+import Scroller from './Scroller';
+import StaleBanner from './StaleBanner';
+import TitleBand from './TitleBand';
+import WaitingChip from './WaitingChip';
+
+export default function Page({
+  title,
+  query,
+  action,
+  footer,
+  scroll = true,
+  scrollEnabled,
+  children,
+}) {
+  const navigation = useNavigation();
+  const isTabRoot = navigation.getState()?.type === 'tab';
+  const fill = (part, meanwhile) => {
+    if (typeof part !== 'function') return part;
+    return query.data ? part(query.data) : meanwhile;
+  };
+  const body = fill(children, <NoData query={query} />);
+
+  return (
+    <Frame footer={fill(footer)} aboveTabBar={isTabRoot}>
+      <TitleBand
+        title={title}
+        above={isTabRoot && <BrandBand />}
+        left={
+          !isTabRoot &&
+          navigation.canGoBack() && (
+            <IconButton
+              icon={ChevronLeft}
+              label="Back"
+              tone="inverse"
+              onPress={() => navigation.goBack()}
+            />
+          )
+        }
+        right={
+          <>
+            <WaitingChip />
+            {[action]
+              .flat()
+              .filter(Boolean)
+              .map(button => (
+                <IconButton key={button.label} tone="inverse" {...button} />
+              ))}
+          </>
+        }
+      />
+      <StaleBanner query={query} />
+      {scroll ? (
+        <Scroller query={query} scrollEnabled={scrollEnabled}>
+          {body}
+        </Scroller>
+      ) : (
+        body
+      )}
+    </Frame>
+  );
+}
