@@ -1,0 +1,99 @@
+import { readSerial } from '../serials/readSerial.js';
+import { searchTextOf } from './lookUp.js';
+
+// Endings are grouped by this many characters, the fewest that lookup asks for.
+const ENDING = 4;
+
+function addTo(map, key, value) {
+  if (map.has(key)) map.get(key).push(value);
+  else map.set(key, [value]);
+}
+
+// The index entries of a tracking. The server sends them ready-made, to spare the phone 50,000 readings.
+export const entriesOf = tracking =>
+  [tracking.serial, ...tracking.alsoSerials].map(serial => {
+    const reading = readSerial(serial);
+    return [reading.key, searchTextOf(reading)];
+  });
+
+/*
+ * An index for `lookUp` over records in memory. `put` adds or replaces a record, and trackings put later
+ * count as newer. `describe` turns a stored tracking into the record that a match carries.
+ */
+export function createMemoryIndex({ describe = tracking => tracking } = {}) {
+  const receipts = new Map();
+  const trackings = new Map();
+  const entries = [];
+  const byKey = new Map();
+  const byEnding = new Map();
+
+  function newest(found, limit) {
+    const ids = found
+      .filter(entry => trackings.get(entry.id)?.entries.includes(entry))
+      .sort((a, b) => b.order - a.order)
+      .map(entry => entry.id);
+    return [...new Set(ids)]
+      .slice(0, limit)
+      .map(id => describe(trackings.get(id).record));
+  }
+
+  function putTracking(record) {
+    const known = trackings.get(record.id)?.entries ?? [];
+    const own = (record.entries ?? entriesOf(record)).map(([key, text]) => {
+      const kept = known.find(entry => entry.key === key);
+      if (kept) return kept;
+      const entry = { id: record.id, key, text, order: entries.length };
+      entries.push(entry);
+      addTo(byKey, key, entry);
+      addTo(byEnding, text.slice(-ENDING), entry);
+      return entry;
+    });
+    trackings.set(record.id, { record, entries: own });
+  }
+
+  function receiptsWhere(test) {
+    const found = [];
+    receipts.forEach(receipt => test(receipt) && found.push(receipt));
+    return found;
+  }
+
+  return {
+    putTracking,
+    putReceipt: receipt => receipts.set(receipt.id, receipt),
+    removeTracking: id => trackings.delete(id),
+    removeReceipt: id => receipts.delete(id),
+    tracking: id => trackings.get(id)?.record,
+    receipt: id => receipts.get(id),
+
+    receiptsNumbered: number =>
+      receiptsWhere(
+        receipt => receipt.number === number || receipt.tempCode === number,
+      ),
+    receiptsStarting: (start, limit) =>
+      receiptsWhere(receipt => receipt.number?.startsWith(start))
+        .sort((a, b) => (a.number < b.number ? -1 : 1))
+        .slice(0, limit),
+    // Only the server has examined the pictures.
+    receiptsPicturing: () => [],
+    trackingsWithKey: key => newest(byKey.get(key) ?? []),
+    trackingsEnding: (endings, limit) =>
+      newest(
+        endings.flatMap(ending =>
+          (byEnding.get(ending.slice(-ENDING)) ?? []).filter(entry =>
+            entry.text.endsWith(ending),
+          ),
+        ),
+        limit,
+      ),
+    trackingsContaining(term, limit) {
+      const found = [];
+      // Twice the limit leaves room for a box's second number.
+      for (let at = entries.length - 1; at >= 0; at -= 1) {
+        if (!entries[at].text.includes(term)) continue;
+        if (trackings.has(entries[at].id)) found.push(entries[at]);
+        if (found.length === limit * 2) break;
+      }
+      return newest(found, limit);
+    },
+  };
+}
