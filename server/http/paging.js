@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { malformed } from './refusals/general.js';
+
+const encode = values =>
+  Buffer.from(JSON.stringify(values)).toString('base64url');
+
+// `seq` is the only number that lists are ordered by.
+const fits = (value, column) =>
+  fieldOf(column) === 'seq'
+    ? Number.isSafeInteger(value)
+    : typeof value === 'string' && !value.includes('\0');
+
+const fieldOf = column => column.split('.').at(-1);
+
+function decode(cursor, columns) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    if (columns.every((column, i) => fits(values[i], column))) {
+      return columns.map((column, i) => values[i]);
+    }
+  } catch {
+    // Refused below, like any other cursor that this server did not make.
+  }
+  throw malformed('This cursor is not valid. Start again from the first page.');
+}
+
+// One page by keyset, so that the last page costs what the first does.
+// `by` must be selected by the query, and unique as a whole. `present` turns
+// the page's rows into its items, all at once.
+export async function pageOf(
+  query,
+  { limit, cursor },
+  { by, direction = 'desc', present },
+) {
+  let ordered = by.reduce(
+    (sorted, column) => sorted.orderBy(column, direction),
+    query,
+  );
+  if (cursor) {
+    ordered = ordered.where(
+      sql`(${sql.join(by.map(column => sql.ref(column)))})`,
+      direction === 'desc' ? '<' : '>',
+      sql`(${sql.join(decode(cursor, by))})`,
+    );
+  }
+  const found = await ordered.limit(limit + 1).execute();
+  const rows = found.slice(0, limit);
+  const nextCursor =
+    found.length > limit
+      ? encode(by.map(column => rows.at(-1)[fieldOf(column)]))
+      : null;
+  return { items: await present(rows), nextCursor };
+}
+
+// For `.$call()`: an equality test for each filter that was given.
+export const whereGiven = filters => query =>
+  Object.entries(filters).reduce(
+    (narrowed, [column, value]) =>
+      value == null ? narrowed : narrowed.where(column, '=', value),
+    query,
+  );

@@ -1,0 +1,50 @@
+import {
+  changePasswordSchema,
+  refreshSchema,
+  signInSchema,
+} from '../../../rules/schemas/auth.js';
+import { resource } from '../../http/resource.js';
+import {
+  changePassword,
+  checkCredentials,
+  checkCurrentPassword,
+  signIn,
+} from './operations.js';
+import { endSession, refreshSession } from './sessions.js';
+import { createThrottles } from './throttles.js';
+
+const routes = resource('Sign-in', {
+  'POST /auth/login': {
+    access: 'public',
+    summary: 'Sign in with email and password',
+    input: signInSchema,
+    prepare: checkCredentials,
+    run: signIn,
+  },
+  'POST /auth/refresh': {
+    access: 'public',
+    summary: 'Get a new access token',
+    input: refreshSchema,
+    run: refreshSession,
+  },
+  'POST /auth/logout': {
+    access: 'public',
+    summary: 'End the session of a refresh token',
+    input: refreshSchema,
+    status: 204,
+    run: endSession,
+  },
+  'POST /auth/password': {
+    access: 'signedIn',
+    summary: 'Change your password and end your other sessions',
+    input: changePasswordSchema,
+    status: 204,
+    prepare: checkCurrentPassword,
+    run: changePassword,
+  },
+});
+
+export default async function auth(app) {
+  app.decorate('throttles', createThrottles(app));
+  await app.register(routes);
+}

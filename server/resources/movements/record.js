@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { happenedAt, now } from '../../clock.js';
+import { precompiled } from '../../db/precompiled.js';
+import { idTaken } from '../../http/refusals/general.js';
+import { queueEmail } from '../email-requests/queue.js';
+
+const COLUMNS = [
+  ...['id', 'type', 'fromStatus', 'toStatus', 'userId', 'at', 'recordedAt'],
+  ...[
+    'receiptId',
+    'trackingId',
+    'dispatchId',
+    'deliveryNoteId',
+    'instructionId',
+  ],
+  ...['signedMovementId', 'note', 'signer', 'location', 'lat', 'lon'],
+];
+
+const insertMovement = precompiled((db, slot) =>
+  db
+    .insertInto('movements')
+    .values(Object.fromEntries(COLUMNS.map(column => [column, slot(column)])))
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
+// Adds one line to the log, and answers its id. With `email`
+// ({ template, agentId }), also queues that email. A receipt's status changes
+// only through changeStatus, which calls this.
+export async function recordMovement(trx, user, { email, ...movement }) {
+  const id = movement.id ?? randomUUID();
+  const [inserted] = await insertMovement(trx, {
+    ...movement,
+    id,
+    userId: user.id,
+    at: happenedAt(user),
+    recordedAt: now(),
+  });
+  if (!inserted) {
+    throw idTaken();
+  }
+  if (email) {
+    await queueEmail(trx, { ...email, movementId: id });
+  }
+  return id;
+}

@@ -1,0 +1,25 @@
+import {
+  signatureNeeded,
+  signatureUsed,
+  signerNeeded,
+} from '../../http/refusals/receipts.js';
+import { hasSignature } from '../attachments/signatures.js';
+
+// Refuses a hand-over unless it has a signer, and a signature uploaded for a
+// movement that has not happened yet.
+export async function requireSignature(trx, user, { movementId, signer }) {
+  if (!movementId || !(await hasSignature(trx, user, movementId))) {
+    throw signatureNeeded();
+  }
+  if (!signer) {
+    throw signerNeeded();
+  }
+  const used = await trx
+    .selectFrom('movements')
+    .select('id')
+    .where('id', '=', movementId)
+    .executeTakeFirst();
+  if (used) {
+    throw signatureUsed();
+  }
+}
