@@ -47,7 +47,7 @@ export const type = {
   input: { fontSize: 16 },
   status: { fontSize: 13, fontWeight: '700' },
   detail: { fontSize: 14 },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, fontWeight: '400' },
 };
 
 export const shadows = {

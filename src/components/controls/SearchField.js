@@ -2,7 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet } from 'react-native';
-import { colors, touch } from '../../theme';
+import { colors, space, touch } from '../../theme';
 import Input from '../fields/Input';
 import IconButton from './IconButton';
 
@@ -27,6 +27,7 @@ export default function SearchField({
       submitBehavior="submit"
       blurOnSubmit={false}
       boxStyle={[styles.box, onScan && styles.oneHanded]}
+      style={styles.text}
       right={
         <>
           {!!value && (
@@ -56,6 +57,7 @@ export default function SearchField({
 
 const styles = StyleSheet.create({
   box: { backgroundColor: colors.tint },
+  text: { paddingLeft: space.sm, paddingRight: 0 },
   oneHanded: { minHeight: touch.oneHanded + 2 },
   scan: {
     width: touch.oneHanded,

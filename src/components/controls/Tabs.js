@@ -20,7 +20,12 @@ export default function Tabs({ label, options, value, onChange, large }) {
               pressed && styles.pressed,
             ]}
           >
-            <Text variant="strong" tone={selected ? 'brand' : 'muted'} centered>
+            <Text
+              variant="strong"
+              tone={selected ? 'brand' : 'muted'}
+              maxFontSizeMultiplier={1.5}
+              centered
+            >
               {option.label}
               {option.count != null && ` (${option.count})`}
             </Text>

@@ -7,7 +7,9 @@ import Dialog from './Dialog';
 
 export default function ConfirmHost() {
   const question = useQuestion(state => state.question);
-  if (!question) return null;
+  if (!question) {
+    return null;
+  }
   const { title, message, facts, danger, answer } = question;
   const { confirmLabel = 'Confirm', cancelLabel = 'Cancel' } = question;
   return (

@@ -65,7 +65,7 @@ export default function PickerSheet({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <Frame footer={footer}>
+      <Frame role="none" footer={footer}>
         <TitleBand
           title={title}
           left={

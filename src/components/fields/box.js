@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, tones, touch } from '../../theme';
 
+// A thicker border would move the text.
+const ring = ink => ({ borderColor: ink, boxShadow: `0 0 0 1px ${ink}` });
+
 // The outline that every kind of field shares.
 export default StyleSheet.create({
   outline: {
@@ -13,7 +16,7 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  active: { borderColor: colors.navy, boxShadow: `0 0 0 1px ${colors.navy}` },
-  invalid: { borderColor: tones.bad.ink },
+  active: ring(colors.navy),
+  invalid: ring(tones.bad.ink),
   pressed: { backgroundColor: colors.tint },
 });

@@ -4,8 +4,12 @@ import Notice from '../feedback/Notice';
 // An error has a `ref` when a field on screen shows it. The others (the
 // server's refusal, a rule on a value with no field) would go unseen.
 function unseenMessage(error) {
-  if (!error || error.ref) return undefined;
-  if (typeof error.message === 'string') return error.message;
+  if (!error || error.ref) {
+    return undefined;
+  }
+  if (typeof error.message === 'string') {
+    return error.message;
+  }
   return Object.values(error)
     .filter(inner => typeof inner === 'object')
     .map(unseenMessage)

@@ -1,8 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import Button from '../controls/Button';
 import ButtonRow from '../controls/ButtonRow';
 import { confirm } from '../feedback/confirm';
+import Notice from '../feedback/Notice';
 import Page from '../page/Page';
 import FormError from './FormError';
 
@@ -21,6 +23,7 @@ export default function FormPage({
   submitDisabled,
   secondary,
   keepsDraft,
+  onStartOver,
   ...page
 }) {
   const navigation = useNavigation();
@@ -29,14 +32,38 @@ export default function FormPage({
   });
   const unsaved = isDirty && !isSubmitting && !isSubmitSuccessful;
 
+  // isSubmitting lags by a render, which a double tap or a quick save outruns.
+  const saving = useRef(false);
+
   usePreventRemove(unsaved && !keepsDraft, async ({ data }) => {
-    if (await confirm(LEAVING)) navigation.dispatch(data.action);
+    if (saving.current || (await confirm(LEAVING))) {
+      navigation.dispatch(data.action);
+    }
   });
+
+  function submit() {
+    if (!saving.current) {
+      saving.current = true;
+      form
+        .handleSubmit(onSubmit)()
+        .finally(() => {
+          saving.current = false;
+        });
+    }
+  }
 
   return (
     <FormProvider {...form}>
       <Page
         {...page}
+        notice={
+          onStartOver && (
+            <Notice
+              message="Your unsaved changes are back."
+              action={{ label: 'Start over', onPress: () => onStartOver() }}
+            />
+          )
+        }
         footer={
           <>
             <FormError />
@@ -46,7 +73,7 @@ export default function FormPage({
                 label={submitLabel}
                 busy={isSubmitting}
                 disabled={submitDisabled}
-                onPress={() => form.handleSubmit(onSubmit)()}
+                onPress={submit}
               />
             </ButtonRow>
           </>

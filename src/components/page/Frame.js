@@ -4,11 +4,16 @@ import { colors, hairline, space } from '../../theme';
 
 // Keeps a screen and its footer clear of the keyboard and the home bar. The
 // inset lies outside the avoiding view, so it leaves no gap over the keyboard.
-export default function Frame({ footer, aboveTabBar, children }) {
+export default function Frame({
+  role = 'main',
+  footer,
+  aboveTabBar,
+  children,
+}) {
   const { bottom, left, right } = useSafeAreaInsets();
   return (
     <View
-      role="main"
+      role={role}
       style={[
         styles.frame,
         !!footer && styles.footed,

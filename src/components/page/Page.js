@@ -13,6 +13,7 @@ export default function Page({
   title,
   query,
   action,
+  notice,
   footer,
   scroll = true,
   scrollEnabled,
@@ -21,10 +22,17 @@ export default function Page({
   const navigation = useNavigation();
   const isTabRoot = navigation.getState()?.type === 'tab';
   const fill = (part, meanwhile) => {
-    if (typeof part !== 'function') return part;
+    if (typeof part !== 'function') {
+      return part;
+    }
     return query.data ? part(query.data) : meanwhile;
   };
-  const body = fill(children, <NoData query={query} />);
+  const body = (
+    <>
+      {notice}
+      {fill(children, <NoData query={query} />)}
+    </>
+  );
 
   return (
     <Frame footer={fill(footer)} aboveTabBar={isTabRoot}>

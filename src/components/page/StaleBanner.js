@@ -9,7 +9,9 @@ import { PhoneStatus } from './PhoneStatus';
 
 export default function StaleBanner({ query }) {
   const { offline } = use(PhoneStatus);
-  if (!offline && !(query?.error && query.data)) return null;
+  if (!offline && !(query?.error && query.data)) {
+    return null;
+  }
   const Icon = offline ? WifiOff : RefreshCwOff;
   const loadedAt = query?.data && query.dataUpdatedAt;
   return (

@@ -9,7 +9,9 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       target: route.key,
       canPreventDefault: true,
     });
-    if (!press.defaultPrevented) navigation.navigate(route.name, route.params);
+    if (!press.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
   }
 
   return (

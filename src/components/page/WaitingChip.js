@@ -8,7 +8,9 @@ import { PhoneStatus } from './PhoneStatus';
 
 export default function WaitingChip() {
   const { waiting, needsReview, openSync } = use(PhoneStatus);
-  if (!waiting && !needsReview) return null;
+  if (!waiting && !needsReview) {
+    return null;
+  }
   const tone = needsReview ? 'bad' : 'waiting';
   const Icon = needsReview ? CircleAlert : CloudUpload;
   const review = needsReview ? `, ${Number(needsReview)} to review` : '';

@@ -7,7 +7,7 @@ import Text from '../text/Text';
 import Frame from './Frame';
 import Scroller from './Scroller';
 
-const CURVED_EDGE = 'M0 0H100V86C88 104.6 12 104.6 0 86z';
+const CURVED_EDGE = 'M0 0H100V86C84 104 16 104 0 86z';
 
 export default function WelcomePage({ title, bottom, children }) {
   const { top } = useSafeAreaInsets();

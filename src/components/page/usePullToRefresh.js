@@ -5,7 +5,9 @@ import { colors } from '../../theme';
 // Spins for the user's own pull only, never for a refetch in the background.
 export default function usePullToRefresh(query) {
   const [pulled, setPulled] = useState(false);
-  if (!query?.refetch) return undefined;
+  if (!query?.refetch) {
+    return undefined;
+  }
 
   async function refresh() {
     setPulled(true);

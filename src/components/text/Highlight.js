@@ -3,7 +3,9 @@ import { colors } from '../../theme';
 
 // Goes inside a Text, whose size and weight it keeps.
 export default function Highlight({ text, range }) {
-  if (!range) return text;
+  if (!range) {
+    return text;
+  }
   const [start, end] = range;
   return (
     <>
