@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   Camera,
   useCameraDevice,
@@ -12,7 +12,8 @@ import { useInFront } from './native/useInFront';
 const CODE_TYPES = Object.keys(SYMBOLOGIES);
 
 // A Pro iPhone's main lens cannot focus close up. Given both, iOS switches by itself.
-const LENSES = {
+// Android would settle on the ultra-wide lens, which often cannot focus at all.
+const IPHONE_LENSES = {
   physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera'],
 };
 
@@ -25,7 +26,10 @@ const toCode = ({ value, type }) => ({
 });
 
 export default function CodeCamera({ active, torch, onCodes, onError, style }) {
-  const device = useCameraDevice('back', LENSES);
+  const device = useCameraDevice(
+    'back',
+    Platform.OS === 'ios' ? IPHONE_LENSES : undefined,
+  );
   const running = useInFront() && active;
   const codeScanner = useCodeScanner({
     codeTypes: CODE_TYPES,

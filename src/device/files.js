@@ -1,8 +1,8 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
 import { Platform } from 'react-native';
-import { FILE_MISSING, NOT_STORED, STORAGE_FULL } from './common/sentences';
-import { diskIsFull, pathOfUri, removePath, uriOfPath } from './native/disk';
+import { FILE_MISSING, NOT_STORED } from './common/sentences';
+import { pathOfUri, removePath, uriOfPath, writeFailure } from './native/disk';
 
 // Callers hold relative names, because iOS moves this folder when the app is updated.
 const pathOf = name => `${fs.DocumentDirectoryPath}/files/${name}`;
@@ -25,9 +25,9 @@ function store(name, prepareSource) {
       await fs.mkdir(path.slice(0, path.lastIndexOf('/')));
       await replace(await prepareSource(), path);
     } catch (cause) {
-      const sentence = (await diskIsFull()) ? STORAGE_FULL : NOT_STORED;
+      const failure = await writeFailure(cause, NOT_STORED);
       await removePath(stagingPath());
-      throw new Error(sentence, { cause });
+      throw failure;
     }
   });
 }

@@ -10,7 +10,7 @@ import { JPEG_QUALITY, MAX_PICTURE_PX } from '../../rules/limits';
 import { STORAGE_FULL, UNREADABLE_PICTURE } from './common/sentences';
 import { newId } from './ids';
 import { bitmapOnWhite } from './native/bitmapOnWhite';
-import { diskIsFull, removePath, uriOfPath } from './native/disk';
+import { diskIsFull, removePath, uriOfPath, writeFailure } from './native/disk';
 
 const SAMPLE_PX = 128;
 const NEARLY_OPAQUE = 250;
@@ -72,6 +72,6 @@ export async function shrinkPicture(source, { rotation = 0 } = {}) {
     const { uri, size, width, height } = await shrink(source, rotation);
     return { uri, size, width, height };
   } catch (cause) {
-    throw new Error(UNREADABLE_PICTURE, { cause });
+    throw await writeFailure(cause, UNREADABLE_PICTURE);
   }
 }

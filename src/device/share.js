@@ -4,9 +4,8 @@ import {
   mkdir,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-import { STORAGE_FULL } from './common/sentences';
 import { fileUri } from './files';
-import { diskIsFull, pathOfUri, removePath, uriOfPath } from './native/disk';
+import { pathOfUri, removePath, uriOfPath, writeFailure } from './native/disk';
 
 export async function shareFile({ name, as, type }) {
   const source = pathOfUri(await fileUri(name));
@@ -20,9 +19,6 @@ export async function shareFile({ name, as, type }) {
     await copyFile(source, copy);
     await Share.open({ url: uriOfPath(copy), type, failOnCancel: false });
   } catch (cause) {
-    const sentence = (await diskIsFull())
-      ? STORAGE_FULL
-      : 'The file could not be shared. Try again.';
-    throw new Error(sentence, { cause });
+    throw await writeFailure(cause, 'The file could not be shared. Try again.');
   }
 }

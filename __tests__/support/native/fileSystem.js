@@ -44,7 +44,8 @@ export const fileSystem = {
   },
   getFSInfo: async () => ({
     totalSpace: 64e9,
-    freeSpace: state.diskFull ? 0 : 8e9,
+    // Android counts the blocks that it reserves for itself as free.
+    freeSpace: state.diskFull ? Number(onAndroid()) * 128e6 : 8e9,
   }),
   exists: async file => fs.existsSync(plain(file)),
   mkdir: async name => void fs.mkdirSync(plain(name), { recursive: true }),

@@ -90,7 +90,7 @@ export const imageResizer = {
     options,
   ) {
     if (state.diskFull) {
-      throw new Error('No space left on device');
+      throw new Error('write failed: ENOSPC (No space left on device)');
     }
     const picture = (await openUpright(source))
       .rotate(rotation)
