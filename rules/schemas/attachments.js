@@ -1,0 +1,21 @@
+import { object } from 'yup';
+import { choice, recordId } from './fields.js';
+
+const PARENT_TYPES = ['receipt', 'invoice', 'deliveryNote', 'movement'];
+const KINDS = ['photo', 'signature', 'document'];
+
+export const attachmentSchema = object({
+  id: recordId(),
+  parentType: choice(PARENT_TYPES).required(
+    'Say what kind of record the picture belongs to.',
+  ),
+  parentId: recordId().required('Say which record the picture belongs to.'),
+  kind: choice(KINDS)
+    .required('Say whether this is a photo, a signature or a document.')
+    .test(
+      'signature',
+      'A signature belongs to a movement.',
+      (kind, { parent }) =>
+        kind !== 'signature' || parent.parentType === 'movement',
+    ),
+});
