@@ -7,9 +7,12 @@ const MOST_NEAR_CANDIDATES = 100;
 const SHORTEST = { ending: 4, part: 3, near: 8 };
 const LONGEST_PART = 40;
 
-// What an index holds of a number for finding its parts: its longest form, lookalikes folded.
-export const searchTextOf = ({ forms }) =>
-  foldLookalikes(forms.reduce((a, b) => (b.length > a.length ? b : a)));
+// Every other form of a number is an ending of this one.
+export const longestForm = ({ forms }) =>
+  forms.reduce((a, b) => (b.length > a.length ? b : a));
+
+// What an index holds of a number for finding its parts.
+export const searchTextOf = reading => foldLookalikes(longestForm(reading));
 
 const numbersOf = tracking => [tracking.serial, ...tracking.alsoSerials];
 
@@ -67,7 +70,9 @@ async function likelyReceipts(serial, index) {
     return receipts.map(receiptMatch('partial', serial));
   }
   const start = foldLookalikes(serial);
-  if (!/^WR\d{1,12}$/.test(start)) return [];
+  if (!/^WR\d{1,12}$/.test(start)) {
+    return [];
+  }
   const receipts = await index.receiptsStarting(start, MOST_MATCHES);
   return receipts.map(
     receiptMatch(start === serial ? 'partial' : 'near', start),
@@ -75,7 +80,9 @@ async function likelyReceipts(serial, index) {
 }
 
 async function likelyTrackings(serial, index) {
-  if (serial.length > LONGEST_PART || !/^[A-Z\d]+$/.test(serial)) return [];
+  if (serial.length > LONGEST_PART || !/^[A-Z\d]+$/.test(serial)) {
+    return [];
+  }
   const term = foldLookalikes(serial);
   const found = new Map();
   const wanted = step =>
@@ -91,7 +98,9 @@ async function likelyTrackings(serial, index) {
   if (wanted('part')) {
     keepParts(await index.trackingsContaining(term, MOST_MATCHES));
   }
-  if (wanted('near')) (await nearMatches(term, index)).forEach(keep);
+  if (wanted('near')) {
+    (await nearMatches(term, index)).forEach(keep);
+  }
 
   const matches = [...found.values()];
   return ['partial', 'near'].flatMap(how =>
@@ -102,8 +111,12 @@ async function likelyTrackings(serial, index) {
 async function findMatches(text, reading, index) {
   const number = readReceiptNumber(text);
   const numbered = number ? await index.receiptsNumbered(number) : [];
-  if (numbered.length > 0) return numbered.map(receiptMatch('exact', number));
-  if (!reading.serial) return [];
+  if (numbered.length > 0) {
+    return numbered.map(receiptMatch('exact', number));
+  }
+  if (!reading.serial) {
+    return [];
+  }
 
   const receipts = await likelyReceipts(number ?? reading.serial, index);
   const exact = await index.trackingsWithKey(reading.key);
@@ -111,7 +124,7 @@ async function findMatches(text, reading, index) {
     return [...receipts, ...exact.map(record => exactMatch(record, reading))];
   }
 
-  const pictured = await index.receiptsPicturing(reading.key, MOST_MATCHES);
+  const pictured = await index.receiptsPicturing(reading.key);
   return [
     ...receipts,
     ...pictured.map(receiptMatch('photo', reading.key)),

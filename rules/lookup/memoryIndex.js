@@ -5,20 +5,27 @@ import { searchTextOf } from './lookUp.js';
 const ENDING = 4;
 
 function addTo(map, key, value) {
-  if (map.has(key)) map.get(key).push(value);
-  else map.set(key, [value]);
+  if (map.has(key)) {
+    map.get(key).push(value);
+  } else {
+    map.set(key, [value]);
+  }
 }
 
-// The index entries of a tracking. The server sends them ready-made, to spare the phone 50,000 readings.
-export const entriesOf = tracking =>
+// `[key, searchText]` for each number of a tracking. The feed brings them ready-made.
+const entriesOf = tracking =>
+  tracking.entries ??
   [tracking.serial, ...tracking.alsoSerials].map(serial => {
     const reading = readSerial(serial);
     return [reading.key, searchTextOf(reading)];
   });
 
+// A tracking without the server's `seq` is still in the queue, and so among the newest.
+const QUEUED = 2 ** 40;
+
 /*
- * An index for `lookUp` over records in memory. `put` adds or replaces a record, and trackings put later
- * count as newer. `describe` turns a stored tracking into the record that a match carries.
+ * An index for `lookUp` over records in memory. `put` adds or replaces a record, and `describe` turns
+ * a stored tracking into the record that a match carries.
  */
 export function createMemoryIndex({ describe = tracking => tracking } = {}) {
   const receipts = new Map();
@@ -26,10 +33,13 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
   const entries = [];
   const byKey = new Map();
   const byEnding = new Map();
+  let inOrder = true;
+
+  const isCurrent = entry => trackings.get(entry.id)?.entries.includes(entry);
 
   function newest(found, limit) {
     const ids = found
-      .filter(entry => trackings.get(entry.id)?.entries.includes(entry))
+      .filter(isCurrent)
       .sort((a, b) => b.order - a.order)
       .map(entry => entry.id);
     return [...new Set(ids)]
@@ -39,16 +49,39 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
 
   function putTracking(record) {
     const known = trackings.get(record.id)?.entries ?? [];
-    const own = (record.entries ?? entriesOf(record)).map(([key, text]) => {
+    const own = entriesOf(record).map(([key, text]) => {
       const kept = known.find(entry => entry.key === key);
-      if (kept) return kept;
-      const entry = { id: record.id, key, text, order: entries.length };
+      if (kept) {
+        return kept;
+      }
+      const order = record.seq ?? QUEUED + entries.length;
+      const entry = { id: record.id, key, text, order };
+      inOrder &&= !(entries[entries.length - 1]?.order > order);
       entries.push(entry);
       addTo(byKey, key, entry);
       addTo(byEnding, text.slice(-ENDING), entry);
       return entry;
     });
     trackings.set(record.id, { record, entries: own });
+  }
+
+  function trackingsContaining(term, limit) {
+    if (!inOrder) {
+      entries.sort((a, b) => a.order - b.order);
+      inOrder = true;
+    }
+    const found = [];
+    // Twice the limit leaves room for boxes that match by two numbers.
+    for (
+      let at = entries.length - 1;
+      at >= 0 && found.length < limit * 2;
+      at -= 1
+    ) {
+      if (entries[at].text.includes(term) && isCurrent(entries[at])) {
+        found.push(entries[at]);
+      }
+    }
+    return newest(found, limit);
   }
 
   function receiptsWhere(test) {
@@ -85,15 +118,6 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
         ),
         limit,
       ),
-    trackingsContaining(term, limit) {
-      const found = [];
-      // Twice the limit leaves room for a box's second number.
-      for (let at = entries.length - 1; at >= 0; at -= 1) {
-        if (!entries[at].text.includes(term)) continue;
-        if (trackings.has(entries[at].id)) found.push(entries[at]);
-        if (found.length === limit * 2) break;
-      }
-      return newest(found, limit);
-    },
+    trackingsContaining,
   };
 }

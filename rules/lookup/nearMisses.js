@@ -32,9 +32,13 @@ export function nearEndings(term) {
 
 // Equal but for one wrong, missing, extra or swapped character.
 export function withinOneSlip(a, b) {
-  if (Math.abs(a.length - b.length) > 1) return false;
+  if (Math.abs(a.length - b.length) > 1) {
+    return false;
+  }
   let at = 0;
-  while (at < a.length && a[at] === b[at]) at += 1;
+  while (at < a.length && a[at] === b[at]) {
+    at += 1;
+  }
   const restsAgree = (skipA, skipB) =>
     a.slice(at + skipA) === b.slice(at + skipB);
   return (

@@ -17,12 +17,18 @@ const NUMBER_AMONG_WORDS = [
  * or `number` and `serial` together. With none, nothing can match.
  */
 export function readReceiptSearch(text) {
-  if (text.length > MAX_SCAN_LENGTH) return [];
+  if (text.length > MAX_SCAN_LENGTH) {
+    return [];
+  }
   const whole = readSerial(text);
   const number = readReceiptNumber(text) ?? whole.serial;
   const ways = whole.key ? [{ serial: whole.key }] : [];
-  if (number.startsWith('NEW-')) ways.push({ tempCode: number });
-  if (PART_OF_NUMBER.test(number)) ways.push({ number });
+  if (number.startsWith('NEW-')) {
+    ways.push({ tempCode: number });
+  }
+  if (PART_OF_NUMBER.test(number)) {
+    ways.push({ number });
+  }
 
   const plain = plainText(text).replace(/\s+/g, ' ');
   const named = NUMBER_AMONG_WORDS[0].test(plain);
@@ -32,7 +38,9 @@ export function readReceiptSearch(text) {
     if (serial) {
       // A captioned or linked number reads the same with the receipt number beside it; both must match.
       const both = { number: readReceiptNumber(match[1]) ?? match[1], serial };
-      if (named && serial === whole.key) return [both];
+      if (named && serial === whole.key) {
+        return [both];
+      }
       ways.push(both);
     }
   }

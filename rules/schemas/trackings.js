@@ -6,7 +6,10 @@ import {
   readSerial,
 } from '../serials/readSerial.js';
 import { TRACKING_STATUSES } from '../statuses.js';
+import { choices } from './choices.js';
+import { flag } from './edits.js';
 import { choice, longText, recordId, text } from './fields.js';
+import { listQuery } from './paging.js';
 
 const MOST_OTHER_NUMBERS = 3;
 const TOO_LONG = 'That is too long to be a tracking number.';
@@ -23,7 +26,9 @@ const scanned = () =>
     .required('Scan or type a tracking number.')
     .max(MAX_SCAN_LENGTH, TOO_LONG)
     .test('serial', (value, { createError }) => {
-      if (typeof value !== 'string') return true;
+      if (typeof value !== 'string') {
+        return true;
+      }
       const { serial } = readSerial(value);
       if (serial.length > MAX_SERIAL_LENGTH || value.length > MAX_SCAN_LENGTH) {
         return createError({ message: TOO_LONG });
@@ -34,7 +39,7 @@ const scanned = () =>
       );
     });
 
-export const newTracking = object({
+export const newTrackingSchema = object({
   id: recordId(),
   movementId: recordId(),
   serial: scanned(),
@@ -46,13 +51,19 @@ export const newTracking = object({
     .nullable(),
 });
 
-export const trackingChanges = object({
+export const trackingEditSchema = object({
   status: choice(CHOSEN_STATUSES),
   carrier: choice(CARRIERS),
   receiptId: recordId(),
   note: longText(),
 });
 
-export const scanToUndo = object({
+export const undoScanSchema = object({
   movementId: recordId().required('Name the scan to undo.'),
+});
+
+export const trackingListSchema = listQuery({
+  q: text(MAX_SCAN_LENGTH),
+  unlinked: flag(),
+  status: choices(TRACKING_STATUSES),
 });

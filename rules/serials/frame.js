@@ -31,8 +31,12 @@ function asChoice({ value, symbology }) {
 
 // Lower is likelier to be what the admin is aiming at.
 function rankOf({ kind, reading }, prefer) {
-  if (kind === 'receipt') return prefer === 'receipt' ? 0 : 4;
-  if (kind !== 'tracking') return { doubtful: 3, unknown: 5, other: 6 }[kind];
+  if (kind === 'receipt') {
+    return prefer === 'receipt' ? 0 : 4;
+  }
+  if (kind !== 'tracking') {
+    return { doubtful: 3, unknown: 5, other: 6 }[kind];
+  }
   return reading.checkDigit === 'invalid' || reading.looksLike ? 2 : 1;
 }
 

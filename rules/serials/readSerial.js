@@ -13,10 +13,14 @@ function fitsOf(candidate) {
   const fits = [];
   for (const format of FORMATS) {
     const match = format.pattern.exec(candidate);
-    if (!match) continue;
+    if (!match) {
+      continue;
+    }
     const serial = match[1] ?? candidate;
     const passes = !format.check || format.check(serial);
-    if (passes || !format.loose) fits.push({ format, serial, passes });
+    if (passes || !format.loose) {
+      fits.push({ format, serial, passes });
+    }
   }
   return fits;
 }
@@ -26,8 +30,12 @@ function likeliest(candidates) {
   for (const candidate of candidates) {
     const fits = fitsOf(candidate);
     const passing = fits.filter(fit => fit.passes);
-    if (passing.length > 0) return { candidate, fits: passing };
-    if (fits.length > 0) failing ??= { candidate, fits: [fits[0]] };
+    if (passing.length > 0) {
+      return { candidate, fits: passing };
+    }
+    if (fits.length > 0) {
+      failing ??= { candidate, fits: [fits[0]] };
+    }
   }
   return failing ?? { candidate: candidates[0], fits: [] };
 }
@@ -40,9 +48,13 @@ function shorterForms(serial) {
   const shorter = /^(?:9\d{3}(9[1-5]\d{20})|9[12](\d{20})|00(\d{18}))$/.exec(
     serial,
   );
-  if (!shorter || !gs1Mod10(serial)) return [];
+  if (!shorter || !gs1Mod10(serial)) {
+    return [];
+  }
   const form = shorter[1] ?? shorter[2] ?? shorter[3];
-  if (shorter[1] && !gs1Mod10(form)) return [];
+  if (shorter[1] && !gs1Mod10(form)) {
+    return [];
+  }
   return [form, ...shorterForms(form)];
 }
 
@@ -98,7 +110,9 @@ const otherCodeOf = text =>
  * or 'unknown'. The serial is empty when there is nothing to read.
  */
 export function readSerial(text, { symbology } = {}) {
-  if (text.length > MAX_SCAN_LENGTH) return asText('');
+  if (text.length > MAX_SCAN_LENGTH) {
+    return asText('');
+  }
   const plain = plainText(text);
   if (RETAIL_SYMBOLOGY.test(symbology ?? '') || RETAIL_PREFIX.test(text)) {
     return asText(withoutSpacing(plain), 'product code');
@@ -113,10 +127,16 @@ export function readSerial(text, { symbology } = {}) {
   }
 
   const otherCode = otherCodeOf(candidate);
-  if (fits.length === 0) return asText(candidate, otherCode?.name);
+  if (fits.length === 0) {
+    return asText(candidate, otherCode?.name);
+  }
   const reading = asTracking(fits);
-  if (!otherCode) return reading;
-  if (reading.checkDigit !== 'valid') return asText(candidate, otherCode.name);
+  if (!otherCode) {
+    return reading;
+  }
+  if (reading.checkDigit !== 'valid') {
+    return asText(candidate, otherCode.name);
+  }
   if (!otherCode.byChance) {
     return { ...reading, kind: 'doubtful', looksLike: otherCode.name };
   }

@@ -43,7 +43,9 @@ function fromEnvelope(text) {
 }
 
 function fromLink(link) {
-  if (!TRACKING_SITE.test(link)) return [];
+  if (!TRACKING_SITE.test(link)) {
+    return [];
+  }
   const parts = link.replace(/%20|\+/g, '').split(/[/?&#]/);
   const values = parts
     .map(part => part.split('='))

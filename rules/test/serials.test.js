@@ -170,7 +170,9 @@ test('any text gives a reading, whose serial reads as the same box', () => {
     fc.property(texts, text => {
       const { kind, serial, key, forms } = readSerial(text);
       assert.ok(forms.includes(key) && !serial.includes('\0'));
-      if (kind === 'tracking') assert.equal(readSerial(serial).key, key);
+      if (kind === 'tracking') {
+        assert.equal(readSerial(serial).key, key);
+      }
     }),
     { ...SEEDED, numRuns: 2000 },
   );

@@ -58,7 +58,7 @@ async function receipts({ records, index }) {
   await index('receipts', ['agentId', 'seq']);
   await index('receipts', ['tab', 'seq']);
   await index('receipts', ['status', 'seq']);
-  await index('receipts', ['updatedAt', 'seq']);
+  await index('receipts', ['tab', 'updatedAt', 'seq']);
   await index('receipts', ['dispatchId'], whenSet('dispatch_id'));
   await index('receipts', ['tempCode'], whenSet('temp_code'));
 }
@@ -68,16 +68,24 @@ async function trackings({ records, index }) {
     serial: 'text not null',
     carrier: 'text not null',
     status: 'text not null',
+    checkDigit: `text not null default 'none'`,
     rawScan: 'text',
+    symbology: 'text',
     receiptId: 'text references receipts (id)',
     registeredBy: 'text not null references users (id)',
     registeredAt: 'text not null',
     undoneAt: 'text',
     updatedAt: 'text not null',
   });
-  await index('trackings', ['serial', 'carrier'], { unique: true });
+  await index('trackings', ['serial', 'carrier'], {
+    unique: true,
+    where: 'undone_at is null',
+  });
   await index('trackings', ['receiptId'], whenSet('receipt_id'));
-  await index('trackings', ['updatedAt', 'seq']);
+  await index('trackings', ['status', 'seq']);
+  await index('trackings', ['seq'], {
+    where: 'receipt_id is null and undone_at is null',
+  });
 }
 
 async function instructions({ records, index }) {

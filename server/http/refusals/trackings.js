@@ -1,0 +1,36 @@
+import { fieldRefusal } from './refusal.js';
+
+export const twoBoxes = () =>
+  fieldRefusal(
+    'two_boxes',
+    'alsoSerials',
+    'These are the numbers of two boxes. Register each by itself.',
+  );
+
+export const carrierTaken = carrier =>
+  fieldRefusal(
+    'carrier_taken',
+    'carrier',
+    `This number is already registered for ${carrier}.`,
+  );
+
+export const onAnotherReceipt = (field, { serial, receiptNumber }) =>
+  fieldRefusal(
+    'on_another_receipt',
+    field,
+    `${serial} is already on ${receiptNumber}. Take it off that receipt first.`,
+  );
+
+export const unknownTracking = field =>
+  fieldRefusal(
+    'unknown_tracking',
+    field,
+    'One of these trackings is no longer registered. Scan the box again.',
+  );
+
+export const linkedButExpected = () =>
+  fieldRefusal(
+    'linked_but_expected',
+    'status',
+    'A box on a receipt cannot be Expected. Take it off the receipt first.',
+  );

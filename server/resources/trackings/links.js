@@ -1,0 +1,72 @@
+import { trackingStatusWhen } from '../../../rules/serials/trackingStatus.js';
+import {
+  onAnotherReceipt,
+  unknownTracking,
+} from '../../http/refusals/trackings.js';
+import { findVisible } from '../../http/scope.js';
+import { changeTracking } from './change.js';
+import { lockRows } from './locks.js';
+import { selectTrackings } from './queries.js';
+import { reindexReceipt } from './serials.js';
+
+async function lockedRows(trx, user, ids) {
+  await lockRows(trx, 'trackings', ids);
+  return selectTrackings(trx, user).where('trackings.id', 'in', ids).execute();
+}
+
+// `field` is where a form shows the refusal.
+export async function linkTrackings(
+  trx,
+  user,
+  receiptId,
+  ids,
+  field = 'trackingIds',
+) {
+  if (!ids?.length) {
+    return;
+  }
+  const { number } = await findVisible(
+    trx,
+    user,
+    'receipts',
+    receiptId,
+    'receipt',
+  );
+  const rows = await lockedRows(trx, user, ids);
+  if (rows.length < new Set(ids).size) {
+    throw unknownTracking(field);
+  }
+  for (const row of rows.filter(found => found.receiptId !== receiptId)) {
+    if (row.receiptId) {
+      throw onAnotherReceipt(field, row);
+    }
+    const status = trackingStatusWhen(row.status, { linked: true });
+    await changeTracking(
+      trx,
+      user,
+      row,
+      { receiptId, status },
+      { note: `Linked to ${number}` },
+    );
+  }
+  await reindexReceipt(trx, receiptId);
+}
+
+// Trackings that are not on that receipt are left alone.
+export async function unlinkTrackings(trx, user, receiptId, ids) {
+  if (!ids?.length) {
+    return;
+  }
+  const rows = await lockedRows(trx, user, ids);
+  for (const row of rows.filter(found => found.receiptId === receiptId)) {
+    const status = trackingStatusWhen(row.status, { linked: false });
+    await changeTracking(
+      trx,
+      user,
+      row,
+      { receiptId: null, status },
+      { note: `Taken off ${row.receiptNumber}` },
+    );
+  }
+  await reindexReceipt(trx, receiptId);
+}

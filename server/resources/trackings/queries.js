@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import { precompiled } from '../../db/precompiled.js';
+import { notFound } from '../../http/refusals/general.js';
+import { selectVisible, staffOnly } from '../../http/scope.js';
+
+// Serials hold no spaces.
+const OTHER_SERIALS = sql`(
+  select string_agg(other.serial, ' ' order by other.seq) from tracking_serials as other
+  where other.tracking_id = trackings.id and other.serial <> trackings.serial)`;
+
+// For `.$call()` on a query that has `trackings`: what `presentTracking` needs.
+export const withTrackingFields = query =>
+  query
+    .leftJoin('receipts', 'receipts.id', 'trackings.receiptId')
+    .leftJoin('agents', 'agents.id', 'receipts.agentId')
+    .selectAll('trackings')
+    .select([
+      OTHER_SERIALS.as('otherSerials'),
+      'receipts.number as receiptNumber',
+      'receipts.status as receiptStatus',
+      'receipts.location',
+      'receipts.agentId',
+      'agents.code as agentCode',
+      'agents.name as agentName',
+    ]);
+
+export const alsoSerialsOf = row => row.otherSerials?.split(' ') ?? [];
+
+export const presentTracking = (user, row) => ({
+  id: row.id,
+  serial: row.serial,
+  alsoSerials: alsoSerialsOf(row),
+  carrier: row.carrier,
+  checkDigit: row.checkDigit,
+  status: row.status,
+  receiptId: row.receiptId,
+  registeredAt: row.registeredAt,
+  ...staffOnly(user, {
+    registeredBy: row.registeredBy,
+    rawScan: row.rawScan,
+    symbology: row.symbology,
+  }),
+  receipt: row.receiptId && {
+    id: row.receiptId,
+    number: row.receiptNumber,
+    status: row.receiptStatus,
+    ...staffOnly(user, { location: row.location }),
+    agent: { id: row.agentId, code: row.agentCode, name: row.agentName },
+  },
+});
+
+export const selectTrackings = (db, user) =>
+  selectVisible(db, user, 'trackings')
+    .$call(withTrackingFields)
+    .where('trackings.undoneAt', 'is', null);
+
+export async function findTracking(db, user, id) {
+  const row = await selectTrackings(db, user)
+    .where('trackings.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('tracking'));
+  return presentTracking(user, row);
+}
+
+export async function trackingsOfReceipt(db, user, receiptId) {
+  const rows = await selectTrackings(db, user)
+    .where('trackings.receiptId', '=', receiptId)
+    .orderBy('trackings.seq')
+    .execute();
+  return rows.map(row => presentTracking(user, row));
+}
+
+// Newest first, for staff: several when a waybill is shared or an admin chose another carrier.
+export const trackingRowsWithKey = precompiled((db, slot) =>
+  db
+    .selectFrom('trackingSerials as found')
+    .innerJoin('trackings', 'trackings.id', 'found.trackingId')
+    .$call(withTrackingFields)
+    .where('found.key', '=', slot('key'))
+    .orderBy('found.seq', 'desc'),
+);
