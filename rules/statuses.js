@@ -20,8 +20,14 @@ export const RECEIPT_TABS = {
 
 export const AWAITING_PICK = ['InstructionGiven', 'Missing'];
 
-/** Any other step is a correction, which needs a note. */
 export const isNextStep = (from, to) => NEXT_STATUSES[from].includes(to);
+
+// An instruction or a dispatch normally takes these steps.
+const TAKEN_ELSEWHERE = ['InstructionGiven', 'Shipped'];
+
+/** Whether an admin who takes this step by hand must say why. */
+export const isCorrection = (from, to) =>
+  !isNextStep(from, to) || TAKEN_ELSEWHERE.includes(to);
 
 export const needsSignature = status =>
   status === 'Received' || status === 'Delivered';

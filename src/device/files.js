@@ -54,6 +54,12 @@ export const writeBytes = (name, arrayBuffer) =>
 
 export const keepFile = (name, uri) => store(name, () => pathOfUri(uri));
 export const moveFile = (from, to) => store(to, () => pathOf(from));
+export const copyFile = (from, to) =>
+  store(to, async () => {
+    await removePath(stagingPath());
+    await fs.copyFile(pathOf(from), stagingPath());
+    return stagingPath();
+  });
 
 export const removeFile = name => inTurn(() => removePath(pathOf(name)));
 export const removeFolder = removeFile;

@@ -60,6 +60,8 @@ export async function keepFile(name, uri) {
 export const moveFile = async (from, to) =>
   store(to, await load(from), { insteadOf: from });
 
+export const copyFile = async (from, to) => write(to, await load(from));
+
 export const removeFile = name => remove([name]);
 export const removeFolder = async folder =>
   remove((await listFiles(folder)).map(file => file.name));
