@@ -43,6 +43,13 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(phone.keychain.size).toBe(0);
   });
 
+  test('a secret can be renewed on a full disk', async () => {
+    await saveSecret('old');
+    phone.diskFull = true;
+    await saveSecret('new');
+    expect(await readSecret()).toBe('new');
+  });
+
   test('an unreadable keychain reads as signed out', async () => {
     await saveSecret('token');
     phone.keychainBroken = true;

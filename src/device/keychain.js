@@ -26,7 +26,10 @@ export async function saveSecret(text) {
     service,
     accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
-  await storage.setItem(SAVED_BY_THIS_INSTALL, 'yes');
+  // Written only once, so that a full disk cannot stop a token from being renewed.
+  if (!(await storage.getItem(SAVED_BY_THIS_INSTALL))) {
+    await storage.setItem(SAVED_BY_THIS_INSTALL, 'yes');
+  }
 }
 
 export async function clearSecret() {
