@@ -1,0 +1,133 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { listWithEffects, withEffects } from '../store/queue/effects';
+import { useEffectsSince } from '../store/queue/hooks';
+import { queryClient } from './cache';
+import { get } from './client';
+
+/** Answers to typed text are not worth room on disk, or long in memory. */
+export const PASSING = { gcTime: 60_000, meta: { passing: true } };
+
+/** A screen fetches when it comes to the front, and not while it is behind. */
+export const useScreenQuery = options =>
+  useQuery({ subscribed: useIsFocused(), ...options });
+
+/** What Page and List need of a query, with `data` in place of the server's. */
+const showing = (query, data, dataUpdatedAt = query.dataUpdatedAt) => ({
+  data,
+  dataUpdatedAt,
+  error: query.error,
+  isPending: !data && query.isPending,
+  refetch: query.refetch,
+});
+
+const cachedLists = type =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [type, 'list'] })
+    .map(query => query.state)
+    .filter(state => state.data)
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
+
+const itemsOf = ({ pages }) => pages.flatMap(page => page.items);
+
+function listedRecord(type, id) {
+  for (const { data, dataUpdatedAt } of cachedLists(type)) {
+    const record = itemsOf(data).find(item => item.id === id);
+    if (record) {
+      return { record, dataUpdatedAt };
+    }
+  }
+  return null;
+}
+
+/**
+ * One record with the queue's effects on it. Until the server has answered, a
+ * list's row or `known` stands in, and `empty` gives the lists that rows lack.
+ */
+export function useRecord({ type, id, url, empty, known }) {
+  const query = useScreenQuery({
+    queryKey: [type, 'record', id],
+    queryFn: () => get(url),
+    enabled: Boolean(id),
+  });
+  const gone = query.error?.status === 404;
+  const source = useMemo(() => {
+    if (gone) {
+      return null;
+    }
+    return query.data
+      ? { record: query.data, dataUpdatedAt: query.dataUpdatedAt }
+      : (listedRecord(type, id) ?? { record: known });
+  }, [gone, query.data, query.dataUpdatedAt, type, id, known]);
+
+  const fetchedAt = source?.dataUpdatedAt ?? 0;
+  const effects = useEffectsSince(fetchedAt, type).get(id);
+  const data = useMemo(() => {
+    const record = withEffects(source?.record, effects);
+    return record && { ...empty, ...record };
+  }, [source, effects, empty]);
+
+  const shown = showing(query, data, fetchedAt);
+  // The server cannot know a record that is still in the queue.
+  return gone && data ? { ...shown, error: null } : shown;
+}
+
+/** The same list without its search text, for searching it offline. */
+function unsearched(type, url, { q: _, ...params }) {
+  return queryClient.getQueryState([type, 'list', url, params]);
+}
+
+/**
+ * A list, page by page, with the queue's effects on it. `belongs` is the
+ * server's filter as a function, memoised: it places queued records, and
+ * searches the cached list when `params.q` cannot reach the server.
+ */
+export function useList({ type, url, params = {}, belongs = everything }) {
+  const { q, ...filters } = params;
+  const asked = q ? params : filters;
+  const query = useInfiniteQuery({
+    queryKey: [type, 'list', url, asked],
+    queryFn: ({ pageParam }) =>
+      get(url, { ...asked, cursor: pageParam ?? undefined }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    subscribed: useIsFocused(),
+    ...(q && { ...PASSING, placeholderData: keepPreviousData }),
+  });
+  const cached =
+    q && !query.data && query.error?.unreachable
+      ? unsearched(type, url, params)
+      : null;
+  const { data: fetched, dataUpdatedAt } = cached ?? query;
+  const effects = useEffectsSince(dataUpdatedAt, type);
+  const failed = Boolean(query.error);
+
+  const data = useMemo(() => {
+    const items = fetched ? itemsOf(fetched) : [];
+    const shown = listWithEffects(
+      cached ? items.filter(belongs) : items,
+      effects,
+      belongs,
+    );
+    return fetched || (failed && shown.length)
+      ? { ...fetched?.pages[0], items: shown }
+      : undefined;
+  }, [fetched, cached, effects, belongs, failed]);
+
+  return {
+    ...showing(query, data, dataUpdatedAt),
+    hasNextPage: query.hasNextPage,
+    isFetching: query.isFetching,
+    fetchNextPage: query.fetchNextPage,
+  };
+}
+
+function everything() {
+  return true;
+}

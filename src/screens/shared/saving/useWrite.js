@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+import { refetchShown } from '../../../api/freshness';
+import { toast } from '../../../components';
+import { enqueue, verdictOn } from '../../../store/queue/enqueue';
+
+/** A signal that aborts when the screen closes. */
+export function useScreenSignal() {
+  const [screen] = useState(() => new AbortController());
+  useEffect(() => () => screen.abort(), [screen]);
+  return screen.signal;
+}
+
+/** Waits for a batch as `verdictOn` does, and tells the user that it is `done`. */
+export async function awaitBatch(batch, done, signal) {
+  try {
+    const verdict = await verdictOn(batch, signal);
+    if (done && verdict.queued) {
+      toast.info(`${done}. Waiting to sync.`);
+    } else if (done) {
+      toast.good(done);
+    }
+    return verdict;
+  } catch (refusal) {
+    // A refusal often means that the screen is out of date.
+    refetchShown();
+    throw refusal;
+  }
+}
+
+/**
+ * For a button that changes something with no form. `write(writes, done)`
+ * gives the verdict, or shows the refusal and gives null.
+ */
+export function useWrite() {
+  const signal = useScreenSignal();
+  const [busy, setBusy] = useState(false);
+  const underWay = useRef(false);
+
+  async function write(writes, done) {
+    if (underWay.current) {
+      return null;
+    }
+    underWay.current = true;
+    setBusy(true);
+    try {
+      const verdict = await awaitBatch(await enqueue(writes), done, signal);
+      return signal.aborted ? null : verdict;
+    } catch (refusal) {
+      toast.bad(refusal.message);
+      return null;
+    } finally {
+      underWay.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { write, busy };
+}

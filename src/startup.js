@@ -1,0 +1,35 @@
+import { keepAgentDirectory } from './api/agents';
+import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache';
+import { keepQueriesFresh } from './api/freshness';
+import { watchConnection } from './api/health';
+import { eraseCacheFolder } from './store/cacheFolder';
+import { allDrafts, loadDrafts } from './store/drafts';
+import { sweepPendingFiles } from './store/pendingFiles';
+import { loadAliases } from './store/queue/aliases';
+import { runQueue } from './store/queue/runner';
+import { loadQueue, queuedActions } from './store/queue/state';
+import { loadSession, onUserChange, whileSignedIn } from './store/session';
+
+/** Reads what the phone has stored. It needs no network. */
+export async function loadStored() {
+  await Promise.all([loadSession(), loadQueue(), loadAliases(), loadDrafts()]);
+  await restoreCache();
+  // Housekeeping that fails is tried again at the next start.
+  sweepPendingFiles([queuedActions(), allDrafts()]).catch(() => {});
+}
+
+const eraseCaches = () =>
+  Promise.allSettled([eraseCache(), eraseCacheFolder()]);
+
+/** Starts the work that goes on behind every screen; the result stops it. */
+export function runInBackground() {
+  const stops = [
+    watchConnection(),
+    whileSignedIn(keepCacheOnDisk),
+    onUserChange(user => user || eraseCaches()),
+    keepQueriesFresh(),
+    whileSignedIn(user => user.role === 'admin' && keepAgentDirectory()),
+    runQueue(),
+  ];
+  return () => stops.forEach(stop => stop());
+}

@@ -1,0 +1,30 @@
+import storage from '../device/storage';
+import { currentUser } from './session';
+import { readAll } from './stored';
+
+// What one user has typed or chosen and not saved yet. Drafts are held in
+// memory too, so that a screen opens with its draft already in place.
+
+const PREFIX = 'draft/';
+const keyOf = name => `${PREFIX}${currentUser()?.id}/${name}`;
+
+let drafts = new Map();
+
+export async function loadDrafts() {
+  drafts = new Map(await readAll(PREFIX));
+}
+
+export const allDrafts = () => [...drafts.values()];
+
+export const readDraft = name => drafts.get(keyOf(name));
+
+export function writeDraft(name, value) {
+  drafts.set(keyOf(name), value);
+  return storage.setItem(keyOf(name), JSON.stringify(value));
+}
+
+export async function clearDraft(name) {
+  if (drafts.delete(keyOf(name))) {
+    await storage.removeItem(keyOf(name));
+  }
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { currentUser, useUser } from '../session';
+import { effectsSince } from './effects';
+import { actionsBy } from './order';
+import { useQueue } from './state';
+
+/** The signed-in user's queue. Other users' actions are never shown. */
+export function useOwnActions() {
+  const actions = useQueue(state => state.actions);
+  const user = useUser();
+  return useMemo(() => actionsBy(actions, user), [actions, user]);
+}
+
+export function useEffectsSince(fetchedAt, type) {
+  const actions = useOwnActions();
+  const accepted = useQueue(state => state.accepted);
+  const user = useUser();
+  return useMemo(
+    () =>
+      effectsSince(fetchedAt, type, {
+        actions,
+        accepted: actionsBy(accepted, user),
+      }),
+    [fetchedAt, type, actions, accepted, user],
+  );
+}
+
+/** Calls `listener(action)`, with its `answer`, whenever the server accepts one. */
+export const onAccepted = listener =>
+  useQueue.subscribe(({ accepted }, before) => {
+    if (accepted !== before.accepted) {
+      actionsBy(accepted.slice(-1), currentUser()).forEach(listener);
+    }
+  });
