@@ -6,13 +6,18 @@ import Fastify, { LogController } from 'fastify';
 import { openDatabase } from './db/open.js';
 import { requestCounter } from './http/access.js';
 import { acceptBodies } from './http/bodies.js';
-import { answerError, answerUnknownAddress } from './http/errors.js';
+import {
+  answerError,
+  answerUnknownAddress,
+  answerUnreadable,
+} from './http/errors.js';
 import { API_HEADERS } from './http/headers.js';
 import { MAX_BODY_KB, REQUEST_TIMEOUT_MS } from './http/limits.js';
 import { OPENAPI_OPTIONS } from './http/openapi.js';
 import { pages } from './http/pages.js';
 import { AJV_OPTIONS } from './http/validation.js';
 import { createJobRunner } from './jobs/runner.js';
+import { createMailer } from './mail/mailer.js';
 
 // The whole server, not yet listening. Background jobs start when it listens;
 // closing it closes the database.
@@ -28,6 +33,7 @@ export async function buildApp(settings) {
     return503OnClosing: false,
     exposeHeadRoutes: false,
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable,
     ajv: { customOptions: AJV_OPTIONS },
   });
   const db = await openDatabase(settings);
@@ -36,6 +42,7 @@ export async function buildApp(settings) {
   app.decorate('settings', settings);
   app.decorate('db', db);
   app.decorate('jobs', jobs);
+  app.decorate('sendMail', createMailer(settings));
   app.decorateRequest('user', null);
   app.addHook('onListen', async () => jobs.start());
   app.addHook('preClose', () => jobs.stop());

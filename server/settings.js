@@ -10,7 +10,7 @@ const VARIABLES = {
   },
   SMTP_URL: {
     type: 'string',
-    pattern: '^smtps?://[^/]',
+    pattern: '^smtps?://(.*@)?([\\w.-]+|\\[[\\da-f:]+\\])(:\\d+)?([/?].*)?$',
     description: 'look like smtp://user:password@host:587',
   },
   MAIL_FROM: {

@@ -43,7 +43,8 @@ async function drain(request, reply) {
   await finished(request.raw, { signal }).catch(() => {});
 }
 
-export async function answerError(error, request, reply) {
+// Sets the reply's status for an error, and answers what the user is told.
+export async function explain(error, request, reply) {
   const refusal = refusalFor(error);
   if (refusal.status >= 500) {
     // Only the stack: a database error's other fields can quote stored values.
@@ -55,13 +56,36 @@ export async function answerError(error, request, reply) {
   if (refusal.retryAfter) {
     reply.header('retry-after', refusal.retryAfter);
   }
-  return reply
-    .code(refusal.status)
-    .headers(API_HEADERS)
-    .type('application/json')
-    .send(refusal.body);
+  reply.code(refusal.status).headers(API_HEADERS);
+  return refusal.body;
+}
+
+export async function answerError(error, request, reply) {
+  const body = await explain(error, request, reply);
+  return reply.type('application/json').send(body);
 }
 
 export function answerUnknownAddress() {
   throw notFound('address');
+}
+
+// For what Node could not parse. Only an overlong address or header is refused:
+// a request that timed out or was cut short should be sent again.
+export function answerUnreadable(error, socket) {
+  if (!socket.writable || error.code !== 'HPE_HEADER_OVERFLOW') {
+    return socket.destroy();
+  }
+  const { body } = malformed('The address or headers are too long.');
+  const headers = {
+    ...API_HEADERS,
+    'content-type': 'application/json',
+    connection: 'close',
+  };
+  const lines = Object.entries(headers).map(header => header.join(': '));
+  socket.write(
+    ['HTTP/1.1 400 Bad Request', ...lines, '', JSON.stringify(body)].join(
+      '\r\n',
+    ),
+  );
+  return socket.destroySoon();
 }

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { now } from '../clock.js';
 import { inTransaction } from '../db/transaction.js';
 import { readUpload } from './bodies.js';
 import { claimOf, earlierAnswer, onlyOnce } from './idempotency.js';
@@ -89,7 +90,7 @@ function answerOf(route, result) {
 
 function phoneTimeOf({ headers }) {
   if (!headers['happened-at']) {
-    return undefined;
+    return now();
   }
   const time = parseISO(headers['happened-at']).getTime();
   if (Number.isNaN(time)) {

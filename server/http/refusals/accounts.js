@@ -44,3 +44,10 @@ export const lastAdmin = () =>
     'last_admin',
     'This is the last active administrator. Add another one first.',
   );
+
+export const agentNotOnFile = () =>
+  fieldRefusal(
+    'agent_not_on_file',
+    'agentId',
+    'That agent is not on file. Choose another.',
+  );

@@ -54,13 +54,6 @@ export const signatureUsed = () =>
 export const sideMissing = side =>
   fieldRefusal('invalid', side, ALL_SIDES_OR_NONE);
 
-export const agentNotOnFile = () =>
-  fieldRefusal(
-    'agent_not_on_file',
-    'agentId',
-    'That agent is not on file. Choose another.',
-  );
-
 export const sameAgent = () =>
   fieldRefusal(
     'same_agent',

@@ -3,7 +3,11 @@ import { now } from '../../clock.js';
 import { contains } from '../../db/contains.js';
 import { insertRecord } from '../../db/records.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
-import { builtInAgent, codeTaken } from '../../http/refusals/accounts.js';
+import {
+  agentNotOnFile,
+  builtInAgent,
+  codeTaken,
+} from '../../http/refusals/accounts.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible } from '../../http/scope.js';
 import {
@@ -49,6 +53,14 @@ export async function getAgent(db, user, { id }) {
     .executeTakeFirstOrThrow(() => notFound('agent'));
   return presentAgent(row);
 }
+
+// The agent that a form names in its `agentId`.
+export const chosenAgent = (db, id) =>
+  db
+    .selectFrom('agents')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(agentNotOnFile);
 
 async function refuseTakenCode(trx, code, ownId) {
   const holder = await trx

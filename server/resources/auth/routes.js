@@ -1,5 +1,6 @@
 import {
   changePasswordSchema,
+  forgotPasswordSchema,
   refreshSchema,
   signInSchema,
 } from '../../../rules/schemas/auth.js';
@@ -10,6 +11,8 @@ import {
   checkCurrentPassword,
   signIn,
 } from './operations.js';
+import { resetPage } from './reset-page.js';
+import { requestReset, RESET_JOB, resetWorker } from './reset.js';
 import { endSession, refreshSession } from './sessions.js';
 import { createThrottles } from './throttles.js';
 
@@ -34,6 +37,14 @@ const routes = resource('Sign-in', {
     status: 204,
     run: endSession,
   },
+  'POST /auth/forgot': {
+    access: 'public',
+    summary: 'Email a reset link; the answer is the same for an unknown email',
+    input: forgotPasswordSchema,
+    status: 204,
+    transaction: false,
+    run: requestReset,
+  },
   'POST /auth/password': {
     access: 'signedIn',
     summary: 'Change your password and end your other sessions',
@@ -46,5 +57,7 @@ const routes = resource('Sign-in', {
 
 export default async function auth(app) {
   app.decorate('throttles', createThrottles(app));
+  app.jobs.add(RESET_JOB, resetWorker(app));
   await app.register(routes);
+  await app.register(resetPage);
 }

@@ -5,7 +5,7 @@ import { enqueueJob } from '../../jobs/runner.js';
 export const EMAIL_JOB = 'email';
 
 // An instruction is news for the staff; everything else is for the agent.
-async function recipientsOf(trx, template, agentId) {
+export async function recipientsOf(trx, template, agentId) {
   const users = await trx
     .selectFrom('users')
     .select('email')

@@ -83,11 +83,12 @@ const isHandOver = ({ status, agentId, signedMovementId }) =>
 function columnsAfter(receipt, change, at) {
   const { status, location } = change;
   const receivedAt = receipt.receivedAt ?? (status === 'Received' ? at : null);
-  const shelves = { Located: location ?? receipt.location, Missing: null };
+  const wasPicked = status === 'Packed' || hasLeft(status);
+  const lastShelf = wasPicked ? receipt.location : null;
   return {
     receivedAt: status === 'Registered' ? null : receivedAt,
     shippedAt: hasLeft(status) ? (receipt.shippedAt ?? at) : null,
-    location: status in shelves ? shelves[status] : receipt.location,
+    location: status === 'Located' ? (location ?? receipt.location) : lastShelf,
     dispatchId: dispatchAfter(receipt, change),
   };
 }

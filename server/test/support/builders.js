@@ -69,3 +69,26 @@ export const receive = async (admin, receipt, change) =>
       ...change,
     }),
   );
+
+export const plantDispatch = async db =>
+  insertRecord(db, 'dispatches', {
+    number: await nextNumber(db, 'SAMPLE'),
+    packingForm: 'pallet',
+    destination: 'Sample Port',
+    status: 'Open',
+    createdAt: now(),
+  });
+
+export async function plantDeliveryNote(db, receipt, status) {
+  const note = await insertRecord(db, 'deliveryNotes', {
+    number: await nextNumber(db, 'SAMPLE'),
+    agentId: receipt.agentId,
+    status,
+    createdAt: now(),
+  });
+  await db
+    .insertInto('deliveryNoteReceipts')
+    .values({ deliveryNoteId: note.id, receiptId: receipt.id })
+    .execute();
+  return note;
+}

@@ -1,0 +1,22 @@
+import { createTransport } from 'nodemailer';
+import { FinalFailure } from '../jobs/runner.js';
+import { layOut } from './layout.js';
+
+// Nodemailer's own are minutes long, and would hold up every later email.
+const TIMEOUTS_MS = {
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 20_000,
+};
+
+// Answers `sendMail(to, letter)`; layout.js says what a letter holds.
+export function createMailer({ smtpUrl, mailFrom }) {
+  const transport =
+    smtpUrl && createTransport({ ...TIMEOUTS_MS, url: smtpUrl });
+  return async (to, letter) => {
+    if (!transport) {
+      throw new FinalFailure('No SMTP server is configured. Set SMTP_URL.');
+    }
+    await transport.sendMail({ from: mailFrom, to, ...layOut(letter) });
+  };
+}

@@ -1,0 +1,42 @@
+import { isNextStep } from '../../../rules/statuses.js';
+import {
+  correctionNeedsNote,
+  packedByDispatchOnly,
+} from '../../http/refusals/receipts.js';
+import { changeStatus, conflictOver } from './change-status.js';
+import { getReceipt } from './detail.js';
+import { findReceipt } from './view.js';
+
+const EMAIL_TEMPLATES = { Received: 'received', Delivered: 'delivered' };
+
+// Steps that an instruction or a dispatch normally takes. By hand, they are corrections.
+const TAKEN_ELSEWHERE = ['InstructionGiven', 'Shipped'];
+
+// Without `fromStatus`, a step that makes no sense now and gives no reason is
+// taken for one decided on an old status.
+const isStale = (receipt, { fromStatus, status, note }) =>
+  fromStatus
+    ? fromStatus !== receipt.status
+    : !note && !isNextStep(receipt.status, status);
+
+export async function transitionReceipt(trx, user, input) {
+  const { id, emailAgent, ...change } = input;
+  const { status } = change;
+  const receipt = await findReceipt(trx, user, id);
+  if (isStale(receipt, change)) {
+    throw await conflictOver(trx, user, receipt);
+  }
+  if (status === 'Packed') {
+    throw packedByDispatchOnly();
+  }
+
+  const correction =
+    !isNextStep(receipt.status, status) || TAKEN_ELSEWHERE.includes(status);
+  if (correction && !change.note) {
+    throw correctionNeedsNote(receipt.status, status);
+  }
+
+  const email = emailAgent ? EMAIL_TEMPLATES[status] : undefined;
+  await changeStatus(trx, user, receipt, { ...change, correction, email });
+  return getReceipt(trx, user, receipt);
+}
