@@ -4,7 +4,13 @@ import {
   damagedPicture,
   oversizedPicture,
 } from '../http/refusals/pictures.js';
-import { decode, fitted, greyPixels, readHeader } from './decoding.js';
+import {
+  decode,
+  fitted,
+  greyPixels,
+  proveWhole,
+  readHeader,
+} from './decoding.js';
 import { withoutMetadata } from './jpeg-segments.js';
 import { hasStrokes } from './strokes.js';
 
@@ -15,7 +21,6 @@ const compressed = (bytes, longSide) =>
     fitted(bytes, longSide).jpeg({ quality: JPEG_QUALITY }).toBuffer(),
   );
 
-// Making the thumbnail decodes every row, which proves that the file is whole.
 const withThumbnail = async file => ({
   file,
   thumbnail: await compressed(file, THUMBNAIL_PX),
@@ -33,6 +38,7 @@ export async function acceptPhoto(bytes) {
   if (!stripped) {
     throw damagedPicture();
   }
+  await proveWhole(stripped, header);
   const mustRedraw = oversized || header.orientation > 1;
   return withThumbnail(
     mustRedraw ? await compressed(bytes, MAX_PICTURE_PX) : stripped,

@@ -15,7 +15,7 @@ const SINES = Float64Array.from(ANGLES, Math.sin);
 const MIN_CONTRAST = 8;
 
 /** The share of its contrast that a readable edge climbs in one pixel. */
-const MIN_STEEPNESS = 0.24;
+const MIN_STEEPNESS = 0.28;
 
 const quantile = (values, share) =>
   Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)];
@@ -74,7 +74,8 @@ export function isBlurry(picture) {
       tile =>
         (tile.slopes[turn] - grainSlope / 2) / (tile.contrast - grain / 2),
     );
-    return quantile(shares, 0.75);
+    // The steepest tiles speak: a ruled line has no edge along its length.
+    return quantile(shares, 0.95);
   }
   return (
     printed.length > 0 &&

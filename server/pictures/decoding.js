@@ -48,6 +48,15 @@ export async function readHeader(bytes, formats) {
   return header;
 }
 
+/** Decodes down to the last pixel, which a header or a scaled read can miss. */
+export const proveWhole = (bytes, { width, height }) =>
+  decode(() =>
+    sharp(bytes)
+      .extract({ left: width - 1, top: height - 1, width: 1, height: 1 })
+      .raw()
+      .toBuffer(),
+  );
+
 /** A sharp pipeline: upright, on white, and at most `longSide` pixels. */
 export const fitted = (bytes, longSide) =>
   sharp(bytes, { autoOrient: true })

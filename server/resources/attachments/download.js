@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import disk from 'node:fs/promises';
 import { inWords } from '../../../rules/statuses.js';
 import { noDocuments } from '../../http/refusals/pictures.js';
 import { sendPdf } from '../../pdf/send.js';
@@ -25,7 +25,7 @@ const despiteDeletion =
 export const pictureDownload = part =>
   despiteDeletion(async (db, user, { id }, { app, reply }) => {
     const { fileKey, mime } = await findAttachment(db, user, id);
-    const bytes = await readFile(filesOf(app).pathOf(fileKey, part));
+    const bytes = await disk.readFile(filesOf(app).pathOf(fileKey, part));
     return reply.type(mime).send(bytes);
   });
 

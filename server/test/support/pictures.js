@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { now } from '../../clock.js';
+import { insertRecord } from '../../db/records.js';
 
 /** A plain picture as a sharp pipeline, to finish with `.jpeg()` or `.png()`. */
 export const plain = (width, height, background = 'white') =>
@@ -55,3 +57,13 @@ export async function storedFiles({ dataDir }) {
     )
     .map(entry => entry.name);
 }
+
+export const plantInvoice = (db, agent) =>
+  insertRecord(db, 'invoices', {
+    number: 'INV1001',
+    agentId: agent.id,
+    date: '2020-05-01',
+    totalCents: 15_000,
+    status: 'Open',
+    createdAt: now(),
+  });
