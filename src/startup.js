@@ -4,6 +4,7 @@ import { keepQueriesFresh } from './api/freshness';
 import { watchConnection } from './api/health';
 import { eraseCacheFolder } from './store/cacheFolder';
 import { allDrafts, loadDrafts } from './store/drafts';
+import { keepLookupIndex } from './store/lookup/follow';
 import { sweepPendingFiles } from './store/pendingFiles';
 import { loadAliases } from './store/queue/aliases';
 import { runQueue } from './store/queue/runner';
@@ -29,6 +30,7 @@ export function runInBackground() {
     onUserChange(user => user || eraseCaches()),
     keepQueriesFresh(),
     whileSignedIn(user => user.role === 'admin' && keepAgentDirectory()),
+    keepLookupIndex(),
     runQueue(),
   ];
   return () => stops.forEach(stop => stop());

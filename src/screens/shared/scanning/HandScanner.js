@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { focusIfFree } from '../../../device/focus';
+import { useScannerLines } from './useScannerLines';
+
+const REFOCUS_MS = 200;
+
+/**
+ * Listens, unseen, for a Bluetooth or USB scanner while no other field is in
+ * use. Such a scanner is a keyboard: `onRead(text)` gets what it types.
+ */
+export default function HandScanner({ onRead, autoFocus }) {
+  const inFront = useIsFocused();
+  const { inputProps } = useScannerLines(onRead);
+  const { ref } = inputProps;
+
+  useEffect(() => {
+    if (inFront) {
+      const input = ref.current;
+      const timer = setInterval(() => focusIfFree(input), REFOCUS_MS);
+      focusIfFree(input);
+      return () => {
+        clearInterval(timer);
+        input.blur();
+      };
+    }
+  }, [inFront, ref]);
+
+  return (
+    <TextInput
+      aria-label="Hand scanner"
+      inputMode="none"
+      autoCapitalize="none"
+      autoFocus={autoFocus}
+      caretHidden
+      contextMenuHidden
+      style={styles.unseen}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    padding: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,25 @@
+import { confirm, toast } from '../../../components';
+import { joined } from '../../../utils/format';
+import HandScanner from './HandScanner';
+import { faultIn, readTyped } from './readTyped';
+import { useVerdicts } from './useVerdicts';
+
+const TOASTS = { good: 'good', bad: 'bad' };
+
+async function tell({ tone, title, message, action }) {
+  if (!action) {
+    toast[TOASTS[tone] ?? 'info'](joined(title, message));
+  } else if (await confirm({ title, message, confirmLabel: action.label })) {
+    action.onPress();
+  }
+}
+
+/** Gives a hand scanner's scans to ScanSheet's `onScan` while the sheet is shut. */
+export default function HandScans({ onScan }) {
+  const take = useVerdicts(onScan, verdict => verdict && tell(verdict));
+  function onRead(text) {
+    const fault = faultIn(text);
+    return fault ? toast.bad(fault) : take(readTyped(text));
+  }
+  return <HandScanner onRead={onRead} />;
+}

@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Modal } from 'react-native';
+import { Button, Frame, Notice } from '../../../components';
+import Scanner from './Scanner';
+import { useVerdicts } from './useVerdicts';
+
+/**
+ * The scanner over the whole screen; mount it to open it. `onScan(scan)` runs
+ * for one scan at a time. If it gives a verdict (a Notice's props), the sheet
+ * shows that and scans on; if it gives nothing, the sheet closes.
+ */
+export default function ScanSheet({
+  title = 'Scan',
+  hint = 'Point at the barcode on the label',
+  prefer,
+  doneLabel,
+  onScan,
+  onClose,
+}) {
+  const [verdict, setVerdict] = useState(null);
+  const finished = useRef(false);
+  const take = useVerdicts(
+    scan => finished.current || onScan(scan),
+    result => {
+      if (!result) {
+        finished.current = true;
+        onClose();
+      } else if (!finished.current) {
+        setVerdict(result);
+      }
+    },
+  );
+
+  return (
+    <Modal
+      visible={useIsFocused()}
+      aria-label={title}
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Frame
+        role="none"
+        footer={
+          doneLabel && <Button large label={doneLabel} onPress={onClose} />
+        }
+      >
+        <Scanner
+          title={title}
+          hint={hint}
+          prefer={prefer}
+          onScan={take}
+          onClose={onClose}
+        >
+          {verdict && <Notice large {...verdict} />}
+        </Scanner>
+      </Frame>
+    </Modal>
+  );
+}

@@ -1,0 +1,15 @@
+import { newTrackingSchema } from '../../../../rules/schemas/trackings';
+import { boxesInFrame } from '../../../../rules/serials/frame';
+
+/** Why `value` can be no number at all, in a sentence, or null. */
+export function faultIn(value) {
+  try {
+    newTrackingSchema.fields.serial.validateSync(value);
+    return null;
+  } catch ({ message }) {
+    return message;
+  }
+}
+
+/** Typed text as the scan that a camera would have made of it. */
+export const readTyped = value => boxesInFrame([{ value }])[0] ?? { value };
