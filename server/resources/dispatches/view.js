@@ -1,0 +1,75 @@
+import { pageOf } from '../../http/paging.js';
+import { notFound } from '../../http/refusals/general.js';
+import { presentMovements, selectMovements } from '../movements/view.js';
+import { presentReceipt, selectReceipts } from '../receipts/view.js';
+import { lockRows } from '../trackings/locks.js';
+
+const selectDispatches = db =>
+  db
+    .selectFrom('dispatches')
+    .selectAll()
+    .select(eb =>
+      eb
+        .selectFrom('receipts')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('receipts.dispatchId', '=', 'dispatches.id')
+        .as('receiptCount'),
+    );
+
+const presentDispatch = row => ({
+  id: row.id,
+  number: row.number,
+  packingForm: row.packingForm,
+  reference: row.reference,
+  destination: row.destination,
+  status: row.status,
+  receiptCount: row.receiptCount,
+  dispatchedAt: row.dispatchedAt,
+  createdAt: row.createdAt,
+});
+
+export function listDispatches(db, user, { status, ...page }) {
+  const query = selectDispatches(db).$if(Boolean(status), all =>
+    all.where('status', 'in', status.split(',')),
+  );
+  return pageOf(query, page, {
+    by: ['seq'],
+    present: rows => rows.map(presentDispatch),
+  });
+}
+
+// Without its receipts. Writes answer this, since their answers are kept for
+// good and a container is filled one receipt at a time.
+export const findDispatch = async (db, id) =>
+  presentDispatch(
+    await selectDispatches(db)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('dispatch')),
+  );
+
+// Every write starts here, so that those on one dispatch take turns.
+export async function lockDispatch(trx, id) {
+  await lockRows(trx, 'dispatches', [id]);
+  return findDispatch(trx, id);
+}
+
+export const receiptsIn = (db, user, dispatchId) =>
+  selectReceipts(db, user)
+    .where('receipts.dispatchId', '=', dispatchId)
+    .orderBy('receipts.seq', 'desc')
+    .execute();
+
+export async function getDispatch(db, user, { id }) {
+  const dispatch = await findDispatch(db, id);
+  const receipts = await receiptsIn(db, user, id);
+  const reopenings = await selectMovements(db, user)
+    .where('movements.dispatchId', '=', id)
+    .where('movements.receiptId', 'is', null)
+    .orderBy('movements.seq', 'desc')
+    .execute();
+  return {
+    ...dispatch,
+    receipts: receipts.map(row => presentReceipt(user, row)),
+    movements: await presentMovements(db, user, reopenings),
+  };
+}
