@@ -20,7 +20,7 @@ const HOSTILE = [
   '1Z5%',
   '1Z5_MP',
   "' OR '1'='1",
-  '"1Z5" OR',
+  '"1ZT" OR',
   'NEAR(a b)*',
   '\\',
   '\x01\x1d\x7f',
@@ -106,7 +106,7 @@ test('the server and the phone find the same matches in the same order', async t
     926129: [`partial ${smartPost}`],
     [UPS.slice(-4)]: [`partial ${UPS}`],
     [UPS.slice(4, 13)]: [`partial ${UPS}`],
-    [UPS.replace('5A', 'A5')]: [`near ${UPS}`],
+    [UPS.replace('T3', '3T')]: [`near ${UPS}`],
     [UPS.slice(0, -3) + UPS.slice(-2)]: [`near ${UPS}`],
     ...Object.fromEntries(HOSTILE.map(value => [value, []])),
   };

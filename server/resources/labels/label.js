@@ -1,4 +1,4 @@
-import { raw } from 'bwip-js';
+import bwip from 'bwip-js';
 import { drawPdf } from '../../pdf/draw.js';
 
 // In points, 72 to the inch.
@@ -47,7 +47,7 @@ function drawDetail(pdf, text, top) {
 const drawRule = (pdf, top) => pdf.rect(MARGIN, top, WIDTH, 2).fill('black');
 
 export function drawLabels({ number, pieces, weightLb, shipperName, agent }) {
-  const [{ sbs: widths }] = raw({ bcid: 'code128', text: number });
+  const [{ sbs: widths }] = bwip.raw({ bcid: 'code128', text: number });
   return drawPdf(`${number} labels`, pdf => {
     for (let piece = 1; piece <= pieces; piece += 1) {
       pdf.addPage({ size: PAGE, margin: 0 });
