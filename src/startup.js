@@ -1,4 +1,5 @@
 import { keepAgentDirectory } from './api/agents';
+import { cacheUploaded } from './api/attachments';
 import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache';
 import { keepQueriesFresh } from './api/freshness';
 import { watchConnection } from './api/health';
@@ -7,15 +8,18 @@ import { allDrafts, loadDrafts } from './store/drafts';
 import { keepLookupIndex } from './store/lookup/follow';
 import { sweepPendingFiles } from './store/pendingFiles';
 import { loadAliases } from './store/queue/aliases';
+import { onAccepted } from './store/queue/hooks';
 import { runQueue } from './store/queue/runner';
 import { loadQueue, queuedActions } from './store/queue/state';
 import { loadSession, onUserChange, whileSignedIn } from './store/session';
+import { settleTrays } from './store/trays';
 
 /** Reads what the phone has stored. It needs no network. */
 export async function loadStored() {
   await Promise.all([loadSession(), loadQueue(), loadAliases(), loadDrafts()]);
   await restoreCache();
   // Housekeeping that fails is tried again at the next start.
+  await settleTrays().catch(() => {});
   sweepPendingFiles([queuedActions(), allDrafts()]).catch(() => {});
 }
 
@@ -29,6 +33,7 @@ export function runInBackground() {
     whileSignedIn(keepCacheOnDisk),
     onUserChange(user => user || eraseCaches()),
     keepQueriesFresh(),
+    onAccepted(cacheUploaded),
     whileSignedIn(user => user.role === 'admin' && keepAgentDirectory()),
     keepLookupIndex(),
     runQueue(),

@@ -1,6 +1,6 @@
 import { fileExists, filePart } from '../device/files';
-import { request, TIMEOUT_MS } from './client';
 import { ApiError } from './errors';
+import { transfer } from './transfer';
 
 async function multipart(fields, { name, type }) {
   // The phone reports a missing file as a network failure, so ask first.
@@ -18,31 +18,10 @@ async function multipart(fields, { name, type }) {
   return form;
 }
 
-/** Sends a stored file, for as long as it keeps making progress. */
-export async function upload({ data, file, onProgress, ...config }) {
-  const form = await multipart(data, file);
-  const stalled = new AbortController();
-  let timer;
-  const allowMoreTime = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => stalled.abort(), TIMEOUT_MS);
-  };
-
-  allowMoreTime();
-  try {
-    return await request({
-      method: 'post',
-      ...config,
-      data: form,
-      headers: { ...config.headers, 'Content-Type': 'multipart/form-data' },
-      timeout: 0,
-      signal: stalled.signal,
-      onUploadProgress: ({ progress = 0 }) => {
-        allowMoreTime();
-        onProgress?.(progress);
-      },
-    });
-  } finally {
-    clearTimeout(timer);
-  }
-}
+export const upload = async ({ data, file, ...config }) =>
+  transfer({
+    method: 'post',
+    ...config,
+    data: await multipart(data, file),
+    headers: { ...config.headers, 'Content-Type': 'multipart/form-data' },
+  });

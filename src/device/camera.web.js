@@ -1,5 +1,5 @@
 import { openPicture } from './browser/openPicture';
-import { EMPTY_PICTURE } from './common/sentences';
+import { CAMERA_DENIED, EMPTY_PICTURE } from './common/sentences';
 
 function chooseFile(capture) {
   const input = document.createElement('input');
@@ -30,5 +30,13 @@ async function photoFrom(file) {
   return { uri, width, height };
 }
 
-export const takePhoto = () => chooseFile('environment').then(photoFrom);
+export async function takePhoto() {
+  // No prompt here: once it was answered, the tap could no longer open a chooser.
+  const { state } = await navigator.permissions.query({ name: 'camera' });
+  if (state === 'denied') {
+    throw new Error(CAMERA_DENIED);
+  }
+  return photoFrom(await chooseFile('environment'));
+}
+
 export const choosePhoto = () => chooseFile().then(photoFrom);

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import storage from '../device/storage';
 import { currentUser } from './session';
 import { readAll } from './stored';
@@ -9,6 +10,14 @@ const PREFIX = 'draft/';
 const keyOf = name => `${PREFIX}${currentUser()?.id}/${name}`;
 
 let drafts = new Map();
+const listeners = new Set();
+
+const announce = () => listeners.forEach(listener => listener());
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 export async function loadDrafts() {
   drafts = new Map(await readAll(PREFIX));
@@ -18,13 +27,18 @@ export const allDrafts = () => [...drafts.values()];
 
 export const readDraft = name => drafts.get(keyOf(name));
 
+export const useDraft = name =>
+  useSyncExternalStore(subscribe, () => readDraft(name));
+
 export function writeDraft(name, value) {
   drafts.set(keyOf(name), value);
+  announce();
   return storage.setItem(keyOf(name), JSON.stringify(value));
 }
 
 export async function clearDraft(name) {
   if (drafts.delete(keyOf(name))) {
+    announce();
     await storage.removeItem(keyOf(name));
   }
 }

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { dimmed, radius, tones, touch } from '../../theme';
 
 export default function IconButton({
@@ -7,6 +7,7 @@ export default function IconButton({
   tone = 'brand',
   large,
   active,
+  busy = false,
   disabled,
   style,
   ...props
@@ -17,7 +18,8 @@ export default function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
+      aria-busy={busy}
+      disabled={disabled || busy}
       style={({ pressed }) => [
         styles.button,
         { width: side, height: side },
@@ -27,7 +29,11 @@ export default function IconButton({
       ]}
       {...props}
     >
-      <Icon size={large ? 26 : 22} color={ink} />
+      {busy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        <Icon size={large ? 26 : 22} color={ink} />
+      )}
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import { request } from '../../api/client';
 import { upload } from '../../api/upload';
 import { removeFile } from '../../device/files';
-import { keepPicture } from '../pictures';
+import { keepUploaded } from '../pictures';
 import { currentUser } from '../session';
 import { addAlias, serverId } from './aliases';
 import { changeAction, removeActions, useQueue } from './state';
@@ -12,6 +12,9 @@ const WORTH_RETRYING = [401, 408, 429];
 
 export const filesOf = action =>
   action.requests.flatMap(({ file }) => (file ? [file.name] : []));
+
+const isPhoto = action =>
+  action.lane === 'photos' && filesOf(action).length > 0;
 
 function showProgress(id, progress) {
   const { [id]: _, ...others } = useQueue.getState().sending;
@@ -56,8 +59,9 @@ async function accept(action, answer) {
     { ...action, effects, answer, acceptedAt: Date.now() },
   ];
   await removeActions([action], { accepted });
-  if (action.lane === 'photos' && action.author.id === currentUser()?.id) {
-    await keepPicture(answer.id, filesOf(action)[0]);
+  if (isPhoto(action) && action.author.id === currentUser()?.id) {
+    // Without this copy the picture is downloaded like any other.
+    await keepUploaded(answer.id, filesOf(action)[0]).catch(() => {});
   }
   await Promise.all(filesOf(action).map(removeFile));
 }
@@ -71,8 +75,16 @@ const park = (action, { message, status, code, fields, current }) =>
 export async function deliver(action) {
   showProgress(action.id, 0);
   try {
+    if (isPhoto(action) && !action.tried) {
+      // From here on the server may have it. A full phone still uploads.
+      await changeAction(action.id, { tried: true }).catch(() => {});
+    }
     await accept(action, await send(action));
   } catch (error) {
+    if (action.mayBeGone && error.status === 404) {
+      await accept(action);
+      return;
+    }
     if (!error.status || WORTH_RETRYING.includes(error.status)) {
       throw error;
     }
