@@ -48,7 +48,7 @@ export async function readUpload(request) {
       ? tooLarge('picture', `${MAX_PICTURE_BYTES / 2 ** 20} MB`)
       : malformed('The upload could not be read. Send one picture at a time.');
   }
-  if (!file?.length) {
+  if (!file) {
     throw invalid({ file: 'Add a picture.' });
   }
   return { fields: Object.fromEntries(fields), file };

@@ -138,7 +138,10 @@ export function createJobRunner(db, log) {
     // Runs what is due now, and no more.
     async runDue() {
       for (const kind of workers.keys()) {
-        while (await runNext(kind)) {}
+        let found = true;
+        while (found) {
+          found = await runNext(kind);
+        }
       }
     },
 

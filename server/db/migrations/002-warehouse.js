@@ -153,6 +153,9 @@ async function movements({ records, index }) {
   await index('movements', ['receiptId'], whenSet('receipt_id'));
   await index('movements', ['trackingId'], whenSet('tracking_id'));
   await index('movements', ['deliveryNoteId'], whenSet('delivery_note_id'));
+  await index('movements', ['dispatchId'], {
+    where: 'dispatch_id is not null and receipt_id is null',
+  });
   await index('movements', ['signedMovementId'], whenSet('signed_movement_id'));
 
   await records('emailRequests', {

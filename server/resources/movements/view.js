@@ -6,6 +6,7 @@ export const selectMovements = (db, user) =>
     .leftJoin('users', 'users.id', 'movements.userId')
     .leftJoin('receipts', 'receipts.id', 'movements.receiptId')
     .leftJoin('trackings', 'trackings.id', 'movements.trackingId')
+    .leftJoin('dispatches', 'dispatches.id', 'movements.dispatchId')
     .leftJoin('deliveryNotes', 'deliveryNotes.id', 'movements.deliveryNoteId')
     .leftJoin('emailRequests', 'emailRequests.movementId', 'movements.id')
     .selectAll('movements')
@@ -13,6 +14,7 @@ export const selectMovements = (db, user) =>
       'users.displayName as userName',
       'receipts.number as receiptNumber',
       'trackings.serial',
+      'dispatches.number as dispatchNumber',
       'deliveryNotes.number as deliveryNoteNumber',
       'emailRequests.id as emailId',
       'emailRequests.state as emailState',
@@ -41,6 +43,7 @@ const presentMovement = (user, row, attachments) => ({
     lat: row.lat,
     lon: row.lon,
     dispatchId: row.dispatchId,
+    dispatchNumber: row.dispatchNumber,
     deliveryNoteId: row.deliveryNoteId,
     deliveryNoteNumber: row.deliveryNoteNumber,
     email: row.emailId && {
