@@ -20,7 +20,7 @@ export const queryClient = new QueryClient({
 });
 
 function lastGoodState({ state, ...query }) {
-  const { data, dataUpdatedAt } = state;
+  const { data } = state;
   const paged = data.pages && {
     pages: data.pages.slice(0, MOST_PAGES),
     pageParams: data.pageParams.slice(0, MOST_PAGES),
@@ -28,10 +28,11 @@ function lastGoodState({ state, ...query }) {
   return {
     ...query,
     state: {
+      ...state,
       data: paged ?? data,
-      dataUpdatedAt,
       status: 'success',
       error: null,
+      fetchFailureReason: null,
     },
   };
 }

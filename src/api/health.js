@@ -7,12 +7,18 @@ import { paths } from './paths';
 
 const CHECK_EVERY_MS = 5000;
 
-export const checkConnection = () =>
-  request({ url: paths.health(), open: true, evenOffline: true }).then(
-    () => setOffline(false),
+let lastCheck = null;
+
+export function checkConnection() {
+  const check = request({ url: paths.health(), open: true, evenOffline: true });
+  lastCheck = check;
+  return check.then(
+    // A slow answer from before the network went away is not news.
+    () => check === lastCheck && setOffline(false),
     // The client has already put the app offline.
     () => {},
   );
+}
 
 /** Keeps `offline` true to life until the returned function is called. */
 export function watchConnection() {
