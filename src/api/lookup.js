@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { lookUp } from '../../rules/lookup/lookUp';
-import { MAX_SCAN_LENGTH } from '../../rules/serials/readSerial';
+import { MAX_SCAN_LENGTH, readSerial } from '../../rules/serials/readSerial';
 import { keepFile, removeFile } from '../device/files';
 import { shrinkPicture } from '../device/pictures';
 import { cacheFile } from '../store/cacheFolder';
@@ -44,7 +44,7 @@ function withQueued(server, phone) {
 }
 
 /** `{ matches, reading }` from the server or, with `fromPhone` and `asOf`, from the phone. */
-export async function lookUpNow(value, symbology) {
+async function lookUpNow(value, symbology) {
   const phone = await askPhone(value, symbology);
   if (isOffline() || value.length > MAX_SCAN_LENGTH) {
     return phone;
@@ -61,12 +61,23 @@ export async function lookUpNow(value, symbology) {
   });
 }
 
+/** Looks up a scan, or a typed `{ value }`. A box may be on file by its second number only. */
+export async function lookUpScan({ value, symbology, alsoSerials = [] }) {
+  const answer = await lookUpNow(value, symbology);
+  const second = alsoSerials.find(serial => !readSerial(serial).shared);
+  if (!second || answer.matches.some(isExact)) {
+    return answer;
+  }
+  const other = await lookUpNow(second);
+  return other.matches.some(isExact) ? other : answer;
+}
+
 /**
  * The cargo that a scan or a typed `{ value }` stands for. `receipt` is the
  * one named, or the one that the `tracking` is on; `miss` says why there is none.
  */
-export async function identifyCargo({ value, symbology }) {
-  const { matches, fromPhone } = await lookUpNow(value, symbology);
+export async function identifyCargo(scan) {
+  const { matches, fromPhone } = await lookUpScan(scan);
   const exact = matches.filter(isExact);
   if (!exact.length) {
     return { miss: fromPhone ? 'Not on this phone' : 'Not found' };

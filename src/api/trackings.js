@@ -56,16 +56,13 @@ export const useTracking = id =>
 /**
  * What registering a scan will do, judged on the phone by the server's rules:
  * `{ outcome, tracking, movementId, write }`. Give `carrier` only when the
- * admin chose it. `recent` are trackings that may not be in the queue yet.
+ * admin chose it.
  */
-export function planRegistration(scan, { status, carrier, recent = [] }) {
+export function planRegistration(scan, { status, carrier }) {
   const { value: serial, symbology, alsoSerials } = scan;
   const numbers = numbersOfScan({ serial, symbology, alsoSerials });
   const { index } = phoneCatalogue();
-  const holders = numbers.map(({ key }) => [
-    ...recent.filter(tracking => readSerial(tracking.serial).key === key),
-    ...index.trackingsWithKey(key),
-  ]);
+  const holders = numbers.map(({ key }) => index.trackingsWithKey(key));
   const known = alreadyRegistered(numbers, holders, carrier);
   const [own] = numbers;
   const base = known ?? {

@@ -1,4 +1,6 @@
 import Menu from 'lucide-react-native/icons/menu';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Magnifier from 'lucide-react-native/icons/search';
 import More from '../screens/admin/More';
 import Agents from '../screens/admin/people/Agents';
 import EditAgent from '../screens/admin/people/EditAgent';
@@ -6,9 +8,15 @@ import EditStaffMember from '../screens/admin/people/EditStaffMember';
 import NewAgent from '../screens/admin/people/NewAgent';
 import NewStaffMember from '../screens/admin/people/NewStaffMember';
 import Staff from '../screens/admin/people/Staff';
+import Search from '../screens/admin/search/Search';
+import RegisterTrackings from '../screens/admin/trackings/rapid-entry/RegisterTrackings';
+import TrackingDetail from '../screens/admin/trackings/TrackingDetail';
+import Trackings from '../screens/admin/trackings/Trackings';
 
 // Tab order: Search, Receive, Trackings, Dispatch, More.
 export const tabs = {
+  Search: { component: Search, icon: Magnifier },
+  Trackings: { component: Trackings, icon: ScanBarcode },
   More: { component: More, icon: Menu },
 };
 
@@ -19,4 +27,6 @@ export const screens = {
   NewAgent,
   NewStaffMember,
   Staff,
+  RegisterTrackings,
+  TrackingDetail,
 };

@@ -11,4 +11,4 @@ export const screens = {
 };
 
 /** The screens that cover the app, like a camera, instead of following on. */
-export const SLIDING_UP = ['Viewer'];
+export const SLIDING_UP = ['RegisterTrackings', 'Viewer'];

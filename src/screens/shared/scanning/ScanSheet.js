@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Modal } from 'react-native';
 import { Button, Frame, Notice } from '../../../components';
+import { useIsAdmin } from '../../../store/session';
 import Scanner from './Scanner';
 import { useVerdicts } from './useVerdicts';
 
@@ -51,6 +52,7 @@ export default function ScanSheet({
           title={title}
           hint={hint}
           prefer={prefer}
+          readsPictures={useIsAdmin()}
           onScan={take}
           onClose={onClose}
         >

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { DarkHeader, IconButton, Notice } from '../../../components';
 import CodeCamera from '../../../device/CodeCamera';
 import { readDraft, writeDraft } from '../../../store/drafts';
-import { useIsAdmin } from '../../../store/session';
+
 import { colors, space } from '../../../theme';
 import AimingFrame from './AimingFrame';
 import CameraTrouble from './CameraTrouble';
@@ -28,13 +28,14 @@ export default function Scanner({
   title,
   hint,
   startWith,
+  readsPictures,
   onClose,
   style,
   children,
   ...handlers
 }) {
   const inFront = useIsFocused();
-  const isAdmin = useIsAdmin();
+
   const camera = useCameraAccess();
   const scanning = useScanning(handlers);
   const [torch, setTorch] = useState(() => Boolean(readDraft(TORCH)));
@@ -60,7 +61,7 @@ export default function Scanner({
       )}
       <View style={styles.header}>
         <DarkHeader title={title} onClose={onClose}>
-          {isAdmin && (
+          {readsPictures && (
             <IconButton
               icon={ImageIcon}
               label="Read a picture"

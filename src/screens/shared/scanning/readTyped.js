@@ -13,3 +13,7 @@ export function faultIn(value) {
 
 /** Typed text as the scan that a camera would have made of it. */
 export const readTyped = value => boxesInFrame([{ value }])[0] ?? { value };
+
+/** A scan as a person would have typed it into a search. */
+export const searchTextOf = ({ receiptNumber, reading, value }) =>
+  receiptNumber ?? reading?.serial ?? value;

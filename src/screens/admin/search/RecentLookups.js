@@ -1,0 +1,66 @@
+import History from 'lucide-react-native/icons/history';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useReducer } from 'react';
+import { inWords } from '../../../../rules/statuses';
+import { receiptName } from '../../../api/receipts';
+import {
+  Button,
+  Card,
+  Empty,
+  Row,
+  Rows,
+  Scroller,
+  SectionTitle,
+} from '../../../components';
+import { usePhoneChanges } from '../../../store/lookup/hooks';
+import { phoneCatalogue } from '../../../store/lookup/state';
+import { serverId } from '../../../store/queue/aliases';
+import { keepLookups, recentLookups } from './recent';
+
+const asItIsNow = ({ type, record }) => ({
+  type,
+  record: phoneCatalogue().find(type, serverId(record.id)) ?? record,
+});
+
+export default function RecentLookups({ onOpen }) {
+  const [, redraw] = useReducer(count => count + 1, 0);
+  usePhoneChanges();
+  const lookups = recentLookups().map(asItIsNow);
+
+  function forget() {
+    keepLookups([]);
+    redraw();
+  }
+
+  if (!lookups.length) {
+    return (
+      <Scroller>
+        <Empty
+          icon={ScanSearch}
+          title="Find any box"
+          message="Scan its label, or type a receipt number, a tracking number or just the last four characters."
+        />
+      </Scroller>
+    );
+  }
+  return (
+    <Scroller>
+      <SectionTitle title="Recent" />
+      <Card>
+        <Rows>
+          {lookups.map(({ type, record }, at) => (
+            <Row
+              key={at}
+              icon={History}
+              title={record.serial ?? receiptName(record)}
+              right={record.status && inWords(record.status)}
+              chevron={false}
+              onPress={() => onOpen({ type, record })}
+            />
+          ))}
+        </Rows>
+      </Card>
+      <Button kind="text" label="Clear recent" onPress={forget} />
+    </Scroller>
+  );
+}

@@ -1,0 +1,15 @@
+import { readDraft, writeDraft } from '../../../store/drafts';
+
+const DRAFT = 'recent lookups';
+const MOST_KEPT = 10;
+
+export const recentLookups = () => readDraft(DRAFT) ?? [];
+
+export const keepLookups = lookups =>
+  writeDraft(DRAFT, lookups.slice(0, MOST_KEPT)).catch(() => {});
+
+export const rememberLookup = (type, { id, serial, number, tempCode }) =>
+  keepLookups([
+    { type, record: { id, serial, number, tempCode } },
+    ...recentLookups().filter(({ record }) => record.id !== id),
+  ]);

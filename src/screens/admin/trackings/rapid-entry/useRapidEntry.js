@@ -1,0 +1,138 @@
+import { useEffect, useRef, useState } from 'react';
+import { planRegistration, undoRegistration } from '../../../../api/trackings';
+import { clearDraft, readDraft, writeDraft } from '../../../../store/drafts';
+import { enqueue } from '../../../../store/queue/enqueue';
+import { onAccepted } from '../../../../store/queue/hooks';
+import { oneAtATime } from '../../../../utils/oneAtATime';
+import { useLatest } from '../../../shared/scanning/useLatest';
+import {
+  buzzFor,
+  receiptLabelVerdict,
+} from '../../../shared/scanning/verdicts';
+import { verdictOn } from './entries';
+
+const ENTRIES = 'scans';
+const STATUS = 'scan status';
+
+const keep = (draft, value) => writeDraft(draft, value).catch(() => {});
+
+const entryOf = ({ movementId, outcome, tracking }, scan) => ({
+  id: movementId,
+  movementId,
+  outcome,
+  tracking,
+  scan,
+});
+
+/**
+ * A run of scans. Each entry has an `outcome`: new, arrived, duplicate, unsure
+ * (not registered until confirmed) or undone. `shown` is the one on the card.
+ */
+export function useRapidEntry() {
+  const [status, setStatus] = useState(() => readDraft(STATUS) ?? 'Arrived');
+  const [view, setView] = useState(() => ({
+    entries: readDraft(ENTRIES) ?? [],
+    shown: null,
+  }));
+  // Scans can come faster than the screen renders.
+  const now = useRef(view);
+  const [inTurn] = useState(oneAtATime);
+
+  function update(changes) {
+    now.current = { ...now.current, ...changes };
+    setView(now.current);
+    if (changes.entries) {
+      keep(ENTRIES, changes.entries);
+    }
+  }
+
+  const without = entry =>
+    now.current.entries.filter(({ id }) => id !== entry?.id);
+
+  function show(shown, entries) {
+    buzzFor(verdictOn(shown));
+    update({ shown, ...(entries && { entries }) });
+  }
+
+  function revise(id, changes) {
+    const revised = entry =>
+      entry?.id === id ? { ...entry, ...changes } : entry;
+    update({
+      entries: now.current.entries.map(revised),
+      shown: revised(now.current.shown),
+    });
+  }
+
+  const inOrder =
+    task =>
+    (...values) =>
+      inTurn(() => task(...values)).catch(({ message }) =>
+        show({ verdict: { tone: 'bad', title: 'Not saved', message } }),
+      );
+
+  async function register(scan, { carrier, confirmed, chosen = status } = {}) {
+    const plan = planRegistration(scan, { status: chosen, carrier });
+    if (plan.outcome === 'new' && scan.kind !== 'tracking' && !confirmed) {
+      const unsure = { id: scan.id, outcome: 'unsure', scan, status: chosen };
+      show(unsure, [unsure, ...without(unsure)]);
+      return;
+    }
+    const entry = entryOf(plan, scan);
+    const listed = now.current.entries.some(
+      ({ outcome, tracking }) =>
+        outcome !== 'undone' && tracking?.id === plan.tracking.id,
+    );
+    const again = listed && plan.outcome === 'duplicate';
+    if (!again || scan.alsoSerials.length) {
+      await enqueue([plan.write]);
+    }
+    show(entry, again ? null : [entry, ...without(scan)]);
+  }
+
+  // The phone's index can lag, so the server has the last word on each scan.
+  const takeAnswer = useLatest(({ id, answer }) => {
+    const entry = now.current.entries.find(other => other.id === id);
+    const { scan, ...tracking } = answer ?? {};
+    if (
+      entry &&
+      entry.outcome !== 'undone' &&
+      (scan.outcome !== entry.outcome || tracking.id !== entry.tracking.id)
+    ) {
+      const corrected = { ...entry, outcome: scan.outcome, tracking };
+      revise(id, corrected);
+      buzzFor(verdictOn(corrected));
+    }
+  });
+  useEffect(() => onAccepted(takeAnswer), [takeAnswer]);
+
+  return {
+    ...view,
+    status,
+    chooseStatus(chosen) {
+      setStatus(chosen);
+      keep(STATUS, chosen);
+    },
+    onScan: inOrder(scan =>
+      scan.receiptNumber
+        ? show({ verdict: receiptLabelVerdict(scan) })
+        : register(scan),
+    ),
+    onMoreNumbers: inOrder(scan =>
+      enqueue([planRegistration(scan, { status }).write]),
+    ),
+    confirm: inOrder(entry =>
+      register(entry.scan, { confirmed: true, chosen: entry.status }),
+    ),
+    registerAs: inOrder(({ scan }, carrier) =>
+      register(scan, { confirmed: true, carrier }),
+    ),
+    undo: inOrder(async entry => {
+      await enqueue([undoRegistration(entry)]);
+      revise(entry.id, { outcome: 'undone' });
+    }),
+    change: inOrder(write => enqueue([write])),
+    skip: entry => update({ entries: without(entry), shown: null }),
+    recall: shown => update({ shown }),
+    finish: () => clearDraft(ENTRIES),
+  };
+}
