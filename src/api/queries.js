@@ -46,14 +46,18 @@ function listedRecord(type, id) {
   return null;
 }
 
+export const recordQuery = (type, id, url) => ({
+  queryKey: [type, 'record', id],
+  queryFn: () => get(url),
+});
+
 /**
  * One record with the queue's effects on it. Until the server has answered, a
  * list's row or `known` stands in, and `empty` gives the lists that rows lack.
  */
 export function useRecord({ type, id, url, empty, known }) {
   const query = useScreenQuery({
-    queryKey: [type, 'record', id],
-    queryFn: () => get(url),
+    ...recordQuery(type, id, url),
     enabled: Boolean(id),
   });
   const gone = query.error?.status === 404;

@@ -10,7 +10,8 @@ function fromCurrent(call, current) {
   if (!fromStatus || !current?.status || current.status === fromStatus) {
     return call;
   }
-  const isCorrection = !isNextStep(current.status, status);
+  // Only a receipt's transition names a status; other commands take no note.
+  const isCorrection = status && !isNextStep(current.status, status);
   return {
     ...call,
     key: newId(),
