@@ -40,3 +40,14 @@ export function inWords(value) {
   const words = value.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
   return words[0].toUpperCase() + words.slice(1);
 }
+
+/**
+ * The former agent's instruction is cancelled, so the receipt stops waiting on
+ * it, and does not leave in a dispatch that was chosen by it.
+ */
+export function statusAfterReassigning({ status, receivedAt }) {
+  if (status === 'InstructionGiven' && receivedAt) {
+    return 'Received';
+  }
+  return status === 'Packed' ? 'Located' : status;
+}

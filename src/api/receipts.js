@@ -1,53 +1,10 @@
-import { useCallback, useMemo } from 'react';
-import { readReceiptSearch } from '../../rules/lookup/receiptSearch';
-import { readSerial } from '../../rules/serials/readSerial';
 import { inWords, isCorrection, RECEIPT_TABS } from '../../rules/statuses';
 import { newId } from '../device/ids';
 import { changed } from '../store/queue/effects';
 import { currentUser } from '../store/session';
-import { queryClient } from './cache';
 import { paths } from './paths';
-import { useList, useRecord } from './queries';
 
-const NO_LISTS = { trackings: [], movements: [], attachments: [] };
-
-export const useReceipt = id =>
-  useRecord({ type: 'receipt', id, url: paths.receipts(id), empty: NO_LISTS });
-
-/** The server's search, as far as this phone knows the receipt's trackings. */
-function searchFor(q) {
-  const ways = readReceiptSearch(q);
-  const carries = ({ id }, serial) =>
-    queryClient
-      .getQueryData(['receipt', 'record', id])
-      ?.trackings.some(box => readSerial(box.serial).key.includes(serial));
-  return receipt =>
-    ways.some(
-      ({ number, tempCode, serial }) =>
-        (!number || receipt.number?.includes(number)) &&
-        (!tempCode || receipt.tempCode === tempCode) &&
-        (!serial || carries(receipt, serial)),
-    );
-}
-
-export function useReceipts({ tab, q, statuses, agentId, order }) {
-  const status = statuses?.join(',');
-  const matches = useMemo(() => q && searchFor(q), [q]);
-  const belongs = useCallback(
-    receipt =>
-      (!tab || RECEIPT_TABS[tab].includes(receipt.status)) &&
-      (!status || status.split(',').includes(receipt.status)) &&
-      (!agentId || receipt.agentId === agentId) &&
-      (!matches || matches(receipt)),
-    [tab, status, agentId, matches],
-  );
-  return useList({
-    type: 'receipt',
-    url: paths.receipts(),
-    params: { tab, q, status, agentId, order },
-    belongs,
-  });
-}
+export { useReceipt, useReceipts } from './receiptQueries';
 
 export const receiptName = ({ number, tempCode }) => number ?? tempCode;
 
@@ -62,6 +19,7 @@ export function statusEffect(receipt, { id = newId(), status, set, ...facts }) {
           id,
           at,
           receiptId: receipt.id,
+          receiptNumber: receiptName(receipt),
           fromStatus: receipt.status,
           toStatus: status,
           userName: currentUser().displayName,

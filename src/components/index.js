@@ -35,6 +35,7 @@ export { default as NoData } from './page/NoData';
 export { default as Page } from './page/Page';
 export { default as Scroller } from './page/Scroller';
 export { default as TabBar } from './page/TabBar';
+export { default as TitleBand } from './page/TitleBand';
 export { default as WelcomePage } from './page/WelcomePage';
 export { default as Highlight } from './text/Highlight';
 export { default as SectionTitle } from './text/SectionTitle';

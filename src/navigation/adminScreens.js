@@ -1,6 +1,8 @@
 import Menu from 'lucide-react-native/icons/menu';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Magnifier from 'lucide-react-native/icons/search';
+import DeliverCargo from '../screens/admin/handover/DeliverCargo';
 import More from '../screens/admin/More';
 import Agents from '../screens/admin/people/Agents';
 import EditAgent from '../screens/admin/people/EditAgent';
@@ -8,25 +10,42 @@ import EditStaffMember from '../screens/admin/people/EditStaffMember';
 import NewAgent from '../screens/admin/people/NewAgent';
 import NewStaffMember from '../screens/admin/people/NewStaffMember';
 import Staff from '../screens/admin/people/Staff';
+import LocateCargo from '../screens/admin/processing/LocateCargo';
+import Processing from '../screens/admin/processing/Processing';
+import CorrectStatus from '../screens/admin/receipt-changes/CorrectStatus';
+import EditReceipt from '../screens/admin/receipt-changes/EditReceipt';
+import ReassignReceipt from '../screens/admin/receipt-changes/ReassignReceipt';
+import Receive from '../screens/admin/receiving/Receive';
+import ReceiveCargo from '../screens/admin/receiving/ReceiveCargo';
 import Search from '../screens/admin/search/Search';
 import RegisterTrackings from '../screens/admin/trackings/rapid-entry/RegisterTrackings';
 import TrackingDetail from '../screens/admin/trackings/TrackingDetail';
 import Trackings from '../screens/admin/trackings/Trackings';
+import Receipts from '../screens/shared/receipts/Receipts';
 
 // Tab order: Search, Receive, Trackings, Dispatch, More.
 export const tabs = {
   Search: { component: Search, icon: Magnifier },
+  Receive: { component: Receive, icon: PackagePlus },
   Trackings: { component: Trackings, icon: ScanBarcode },
   More: { component: More, icon: Menu },
 };
 
 export const screens = {
   Agents,
+  CorrectStatus,
+  DeliverCargo,
   EditAgent,
+  EditReceipt,
   EditStaffMember,
+  LocateCargo,
   NewAgent,
   NewStaffMember,
-  Staff,
+  Processing,
+  ReassignReceipt,
+  Receipts,
+  ReceiveCargo,
   RegisterTrackings,
+  Staff,
   TrackingDetail,
 };

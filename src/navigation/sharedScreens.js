@@ -1,13 +1,15 @@
 import AddPages from '../screens/shared/documents/capture/AddPages';
 import Viewer from '../screens/shared/documents/viewer/Viewer';
+import ReceiptDetail from '../screens/shared/receipts/ReceiptDetail';
 import ChangePassword from '../screens/shared/sign-in/ChangePassword';
 import Sync from '../screens/shared/sync/Sync';
 
 export const screens = {
   AddPages,
-  Viewer,
   ChangePassword,
+  ReceiptDetail,
   Sync,
+  Viewer,
 };
 
 /** The screens that cover the app, like a camera, instead of following on. */

@@ -32,11 +32,13 @@ export default function PickerSheet({
   query,
   toOption = option => option,
   onSearch,
+  onScan,
   selected = [],
   onPick,
   onClose,
   empty = { title: 'Nothing to choose from' },
   footer,
+  children,
 }) {
   const [search, setSearch] = useState('');
   const forgetSearch = useEffectEvent(() => onSearch?.(''));
@@ -81,6 +83,7 @@ export default function PickerSheet({
           <SearchField
             label="Search"
             value={search}
+            onScan={onScan}
             onChange={text => {
               setSearch(text);
               onSearch?.(text);
@@ -95,6 +98,7 @@ export default function PickerSheet({
           empty={search ? NO_MATCH : empty}
         />
       </Frame>
+      {children}
     </Modal>
   );
 }

@@ -1,0 +1,120 @@
+import { useCallback, useMemo } from 'react';
+import { RECEIPT_COLUMNS } from '../../rules/lookup/feedRows';
+import { readReceiptSearch } from '../../rules/lookup/receiptSearch';
+import { readSerial } from '../../rules/serials/readSerial';
+import { RECEIPT_TABS } from '../../rules/statuses';
+import { useOffline } from '../store/connection';
+import {
+  useFromPhone,
+  useKnownReceipt,
+  useReceiptsOrPhone,
+} from '../store/lookup/hooks';
+import { receiptsIn, receiptWithTrackings } from '../store/lookup/searches';
+import { phoneCatalogue, useLookupIndex } from '../store/lookup/state';
+import { queryClient } from './cache';
+import { paths } from './paths';
+import { useList, useRecord } from './queries';
+
+const INDEXED_FIELDS = [...RECEIPT_COLUMNS, 'agent', 'trackings'];
+
+/** When the phone's index was last whole, while it is all there is; else 0. */
+function useOfflineIndex() {
+  const offline = useOffline();
+  return useLookupIndex(state => (offline ? state.asOf : 0));
+}
+
+/**
+ * A receipt's `trackings`, `movements`, `attachments` and `instruction` are
+ * undefined until the phone has them, which is not the same as having none.
+ */
+export function useReceipt(id) {
+  const known = useKnownReceipt(id);
+  const url = paths.receipts(id);
+  const query = useRecord({ type: 'receipt', id, url, known });
+  const indexIsNewer = useOfflineIndex() > query.dataUpdatedAt;
+
+  const data = useMemo(() => {
+    if (!query.data || !known) {
+      return query.data;
+    }
+    const fields = INDEXED_FIELDS.filter(
+      field => indexIsNewer || query.data[field] === undefined,
+    );
+    return {
+      ...query.data,
+      ...Object.fromEntries(fields.map(field => [field, known[field]])),
+    };
+  }, [query.data, known, indexIsNewer]);
+  return { ...query, data };
+}
+
+const trackingsOf = ({ id }) =>
+  (
+    receiptWithTrackings(phoneCatalogue(), id) ??
+    queryClient.getQueryData(['receipt', 'record', id])
+  )?.trackings ?? [];
+
+/** The server's search, as far as this phone knows each receipt's trackings. */
+function searchFor(q) {
+  const ways = readReceiptSearch(q);
+  const carries = (receipt, serial) =>
+    trackingsOf(receipt).some(box =>
+      readSerial(box.serial).key.includes(serial),
+    );
+  return receipt =>
+    ways.some(
+      ({ number, tempCode, serial }) =>
+        (!number || receipt.number?.includes(number)) &&
+        (!tempCode || receipt.tempCode === tempCode) &&
+        (!serial || carries(receipt, serial)),
+    );
+}
+
+function countsOnPhone(catalogue, q) {
+  const all = q
+    ? receiptsIn(catalogue, { q, belongs: () => true })
+    : catalogue.all('receipt');
+  const shipped = all.filter(({ status }) =>
+    RECEIPT_TABS.shipped.includes(status),
+  ).length;
+  return { pending: all.length - shipped, shipped };
+}
+
+/** With a `tab`, the list also has `counts` for both, whenever they are known. */
+export function useReceipts({ tab, q, statuses, agentId, order }) {
+  const status = statuses?.join(',');
+  const passes = useCallback(
+    receipt =>
+      (!tab || RECEIPT_TABS[tab].includes(receipt.status)) &&
+      (!status || status.split(',').includes(receipt.status)) &&
+      (!agentId || receipt.agentId === agentId),
+    [tab, status, agentId],
+  );
+  const belongs = useMemo(() => {
+    const matches = q && searchFor(q);
+    return receipt => passes(receipt) && (!matches || matches(receipt));
+  }, [passes, q]);
+
+  const list = useList({
+    type: 'receipt',
+    url: paths.receipts(),
+    params: { tab, q, status, agentId, order },
+    belongs,
+  });
+  const shown = useReceiptsOrPhone(list, {
+    q,
+    belongs: passes,
+    oldestFirst: order === 'oldest',
+  });
+
+  const counting = Boolean(useOfflineIndex() && tab);
+  const onPhone = useFromPhone(
+    useCallback(
+      catalogue => counting && countsOnPhone(catalogue, q),
+      [counting, q],
+    ),
+  );
+  // A search that the server did not answer has the whole list's counts.
+  const fromServer = q && list.error ? undefined : list.data?.counts;
+  return { ...shown, counts: onPhone || fromServer };
+}

@@ -1,0 +1,27 @@
+import { inWords } from '../../../../rules/statuses';
+import { receiptName } from '../../../api/receipts';
+import { Card, Field, Notice } from '../../../components';
+
+function reason(receipt, status) {
+  const name = receiptName(receipt);
+  const now = inWords(receipt.status).toLowerCase();
+  if (receipt.status === status) {
+    return `${name} is already ${now}. Recording it again is a correction.`;
+  }
+  const unpacks = receipt.status === 'Packed' ? ' It leaves its dispatch.' : '';
+  return `${name} is ${now}, so this is logged as a correction.${unpacks}`;
+}
+
+export default function CorrectionNote({ receipt, status }) {
+  return (
+    <Card>
+      <Notice tone="waiting" message={reason(receipt, status)} />
+      <Field
+        name="note"
+        label="Note"
+        hint="Why. Agents do not see it."
+        multiline
+      />
+    </Card>
+  );
+}

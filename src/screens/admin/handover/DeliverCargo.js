@@ -1,0 +1,40 @@
+import Truck from 'lucide-react-native/icons/truck';
+import { useReceipt } from '../../../api/receipts';
+import WhenLoaded from '../../shared/saving/WhenLoaded';
+import StepForm from './StepForm';
+import WorkList from './WorkList';
+
+const TITLE = 'Deliver cargo';
+
+const NOTHING_SHIPPED = {
+  icon: Truck,
+  title: 'Nothing to deliver',
+  message:
+    'Dispatched cargo waits here. For a pickup at the warehouse, open the receipt and choose Walk-in pickup.',
+};
+
+export default function DeliverCargo({ route }) {
+  const receiptId = route.params?.receiptId;
+  const query = useReceipt(receiptId);
+
+  return receiptId ? (
+    <WhenLoaded title={TITLE} query={query}>
+      {() => (
+        <StepForm
+          title={TITLE}
+          draft="deliver"
+          query={query}
+          status="Delivered"
+        />
+      )}
+    </WhenLoaded>
+  ) : (
+    <WorkList
+      title={TITLE}
+      heading="Shipped, not delivered yet"
+      statuses={['Shipped']}
+      screen="DeliverCargo"
+      empty={NOTHING_SHIPPED}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Frame,
+  IconButton,
+  Notice,
+  Text,
+  TitleBand,
+} from '../../../components';
+import { writeBase64 } from '../../../device/files';
+import SignaturePad from '../../../device/SignaturePad';
+import { newPendingFile } from '../../../store/pendingFiles';
+import { colors, radius, space } from '../../../theme';
+
+/** The pad has the whole screen, since a scrolling one would steal its strokes. */
+export default function SignatureSheet({ onSigned, onClose }) {
+  const pad = useRef(null);
+  const [drawing, setDrawing] = useState(null);
+  const [problem, setProblem] = useState();
+
+  async function keep() {
+    const file = newPendingFile('png');
+    try {
+      await writeBase64(file, drawing.split(',')[1]);
+      onSigned(file);
+    } catch (error) {
+      setProblem(error.message);
+    }
+  }
+
+  const footer = (
+    <>
+      {!!problem && <Notice tone="bad" message={problem} />}
+      <ButtonRow>
+        <Button
+          kind="outline"
+          label="Clear"
+          onPress={() => pad.current.clear()}
+        />
+        <Button label="Done" disabled={!drawing} onPress={keep} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Modal
+      aria-label="Signature"
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Frame role="none" footer={footer}>
+        <TitleBand
+          title="Signature"
+          left={
+            <IconButton
+              icon={X}
+              label="Close"
+              tone="inverse"
+              onPress={onClose}
+            />
+          }
+        />
+        <View style={styles.body}>
+          <Text variant="detail" centered>
+            Sign in the box with a finger.
+          </Text>
+          <View style={styles.pad}>
+            <SignaturePad ref={pad} onChange={setDrawing} />
+          </View>
+        </View>
+      </Frame>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.md },
+  pad: {
+    flex: 1,
+    maxHeight: 320,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+});

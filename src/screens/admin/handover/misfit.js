@@ -1,0 +1,28 @@
+import { inWords } from '../../../../rules/statuses';
+import { receiptName } from '../../../api/receipts';
+import { missVerdict } from '../../shared/scanning/verdicts';
+
+const said = status => inWords(status).toLowerCase();
+
+/** The scanner's verdict on cargo that is not what the screen wants, or null. */
+export function misfit(scan, { receipt, miss }, { statuses, agentId }) {
+  if (!receipt) {
+    return missVerdict(scan, miss);
+  }
+  const name = receiptName(receipt);
+  if (statuses && !statuses.includes(receipt.status)) {
+    return {
+      tone: 'waiting',
+      title: `${name} is ${said(receipt.status)}`,
+      message: `This takes receipts that are ${statuses.map(said).join(' or ')}.`,
+    };
+  }
+  if (agentId && receipt.agentId !== agentId) {
+    return {
+      tone: 'waiting',
+      title: `${name} is another agent's`,
+      message: receipt.agent?.name,
+    };
+  }
+  return null;
+}

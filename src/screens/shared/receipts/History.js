@@ -1,0 +1,14 @@
+import { Card, Rows } from '../../../components';
+import MovementRow from './MovementRow';
+
+export default function History({ movements }) {
+  return movements?.length ? (
+    <Card title="History">
+      <Rows>
+        {movements.map(movement => (
+          <MovementRow key={movement.id} movement={movement} />
+        ))}
+      </Rows>
+    </Card>
+  ) : null;
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { MAX_SCAN_LENGTH } from '../../../../rules/serials/readSerial';
+import { SearchField } from '../../../components';
+import { useIsAdmin } from '../../../store/session';
+import HandScans from '../scanning/HandScans';
+import ScanSheet from '../scanning/ScanSheet';
+
+/** A search field that scans. `onScan` answers as it does for ScanSheet. */
+export default function ReceiptSearch({ onScan, ...field }) {
+  const [scanning, setScanning] = useState(false);
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      <SearchField
+        label="Receipt or tracking number"
+        maxLength={MAX_SCAN_LENGTH}
+        onScan={() => setScanning(true)}
+        {...field}
+      />
+      {isAdmin && !scanning && <HandScans onScan={onScan} />}
+      {scanning && (
+        <ScanSheet onScan={onScan} onClose={() => setScanning(false)} />
+      )}
+    </>
+  );
+}
