@@ -15,7 +15,7 @@ export function usePhoneChanges() {
 }
 
 /** What the memoised `read(catalogue)` gives, kept up to date. */
-function useFromPhone(read) {
+export function useFromPhone(read) {
   const changes = usePhoneChanges();
   return useMemo(() => changes && read(phoneCatalogue()), [changes, read]);
 }
