@@ -11,7 +11,7 @@ export const PACKING_FORMS = [
 export const DISPATCH_STATUSES = ['Open', 'Closed', 'Dispatched'];
 export const NOTE_STATUSES = ['Draft', 'Signed', 'Delivered'];
 
-export const MAX_DISPATCH_RECEIPTS = 2000;
+export const MAX_DISPATCH_RECEIPTS = 1000;
 export const MAX_NOTE_RECEIPTS = 200;
 
 const NOT_PICKED = 'Mark it located in Processing first.';

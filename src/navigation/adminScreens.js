@@ -2,6 +2,17 @@ import Menu from 'lucide-react-native/icons/menu';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Magnifier from 'lucide-react-native/icons/search';
+import Truck from 'lucide-react-native/icons/truck';
+import DeliveryNoteDetail from '../screens/admin/delivery-notes/DeliveryNoteDetail';
+import DeliveryNotes from '../screens/admin/delivery-notes/DeliveryNotes';
+import EditDeliveryNote from '../screens/admin/delivery-notes/EditDeliveryNote';
+import NewDeliveryNote from '../screens/admin/delivery-notes/NewDeliveryNote';
+import SignDeliveryNote from '../screens/admin/delivery-notes/SignDeliveryNote';
+import DispatchDetail from '../screens/admin/dispatch/DispatchDetail';
+import Dispatches from '../screens/admin/dispatch/Dispatches';
+import EditDispatch from '../screens/admin/dispatch/EditDispatch';
+import NewDispatch from '../screens/admin/dispatch/NewDispatch';
+import ReopenDispatch from '../screens/admin/dispatch/ReopenDispatch';
 import DeliverCargo from '../screens/admin/handover/DeliverCargo';
 import More from '../screens/admin/More';
 import Agents from '../screens/admin/people/Agents';
@@ -28,6 +39,7 @@ export const tabs = {
   Search: { component: Search, icon: Magnifier },
   Receive: { component: Receive, icon: PackagePlus },
   Trackings: { component: Trackings, icon: ScanBarcode },
+  Dispatch: { component: Dispatches, icon: Truck },
   More: { component: More, icon: Menu },
 };
 
@@ -35,17 +47,26 @@ export const screens = {
   Agents,
   CorrectStatus,
   DeliverCargo,
+  DeliveryNoteDetail,
+  DeliveryNotes,
+  DispatchDetail,
   EditAgent,
+  EditDeliveryNote,
+  EditDispatch,
   EditReceipt,
   EditStaffMember,
   LocateCargo,
   NewAgent,
+  NewDeliveryNote,
+  NewDispatch,
   NewStaffMember,
   Processing,
   ReassignReceipt,
   Receipts,
   ReceiveCargo,
   RegisterTrackings,
+  ReopenDispatch,
+  SignDeliveryNote,
   Staff,
   TrackingDetail,
 };

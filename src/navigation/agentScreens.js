@@ -1,6 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Account from '../screens/agent/Account';
+import Instruction from '../screens/agent/Instruction';
 import Receipts from '../screens/shared/receipts/Receipts';
 
 // Tab order: Receipts, Invoices, Account.
@@ -9,4 +10,6 @@ export const tabs = {
   Account: { component: Account, icon: UserRound },
 };
 
-export const screens = {};
+export const screens = {
+  Instruction,
+};

@@ -69,7 +69,7 @@ async function advance(trx, user, note, status, input) {
     deliveryNoteId: note.id,
     fromStatus: note.status,
     toStatus: status,
-    signer: changes.signerName,
+    signer: signer ?? note.signerName,
     lat,
     lon,
     email: emailAgent && { template: 'deliveryNote', agentId: note.agentId },

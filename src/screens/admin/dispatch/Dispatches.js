@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
+import { useDispatches } from '../../../api/dispatches';
+import { Button, List, Page, Tabs } from '../../../components';
+import DispatchCard from './DispatchCard';
+import ProcessingLink from './ProcessingLink';
+
+const AT_WAREHOUSE = 'Open,Closed';
+const TABS = [
+  { value: AT_WAREHOUSE, label: 'To dispatch' },
+  { value: 'Dispatched', label: 'Dispatched' },
+];
+
+export default function Dispatches({ navigation }) {
+  const [status, setStatus] = useState(AT_WAREHOUSE);
+  const dispatches = useDispatches(status);
+  const add = () => navigation.navigate('NewDispatch');
+  const atWarehouse = status === AT_WAREHOUSE;
+
+  return (
+    <Page
+      title="Dispatch"
+      query={dispatches}
+      scroll={false}
+      footer={<Button label="New dispatch" icon={Plus} onPress={add} />}
+    >
+      <Tabs
+        label="Dispatches"
+        options={TABS}
+        value={status}
+        onChange={setStatus}
+      />
+      <List
+        query={dispatches}
+        header={atWarehouse && <ProcessingLink />}
+        empty={{
+          icon: Truck,
+          title: atWarehouse ? 'Nothing to dispatch' : 'Nothing dispatched yet',
+          message: 'Start a dispatch, then add located receipts to it.',
+        }}
+        renderItem={dispatch => (
+          <DispatchCard
+            dispatch={dispatch}
+            onPress={() =>
+              navigation.navigate('DispatchDetail', { id: dispatch.id })
+            }
+          />
+        )}
+      />
+    </Page>
+  );
+}
