@@ -3,6 +3,7 @@ import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
+import { inDollars } from '../../rules/money';
 
 // A missing value reads as '', which Facts and Row leave out.
 const ifPresent = write => value =>
@@ -13,10 +14,6 @@ const dated = write =>
   ifPresent(when => write(typeof when === 'string' ? parseISO(when) : when));
 
 const grouped = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
-const currency = new Intl.NumberFormat('en-US', {
-  style: 'currency',
-  currency: 'USD',
-});
 
 export const day = dated(date => format(date, 'dd MMM yyyy'));
 
@@ -34,7 +31,7 @@ export const age = dated(date =>
     : `${formatDistanceToNowStrict(date)} ago`,
 );
 
-export const dollars = ifPresent(amount => currency.format(amount));
+export const dollars = ifPresent(inDollars);
 
 export const pounds = ifPresent(weight => `${grouped.format(weight)} lb`);
 
