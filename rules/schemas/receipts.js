@@ -2,6 +2,7 @@ import { array, number, object } from 'yup';
 import { MAX_PIECES, MAX_SIDE_IN, MAX_WEIGHT_LB } from '../limits.js';
 import { MAX_SCAN_LENGTH } from '../serials/readSerial.js';
 import { RECEIPT_STATUSES, RECEIPT_TABS } from '../statuses.js';
+import { choices } from './choices.js';
 import { editOf, flag } from './edits.js';
 import {
   choice,
@@ -91,20 +92,10 @@ export const reassignSchema = object({
   note: longText().required('Say why the receipt changes hands.'),
 });
 
-/** The statuses in a filter such as "InstructionGiven,Missing". */
-export const statusesIn = filter =>
-  filter.split(',').map(name => choice(RECEIPT_STATUSES).cast(name));
-
 export const receiptListSchema = listQuery({
   tab: choice(Object.keys(RECEIPT_TABS)),
   q: text(MAX_SCAN_LENGTH),
   agentId: recordId(),
-  status: text().test(
-    'statuses',
-    `Choose among: ${RECEIPT_STATUSES.join(', ')}.`,
-    filter =>
-      !filter ||
-      statusesIn(filter).every(name => RECEIPT_STATUSES.includes(name)),
-  ),
+  status: choices(RECEIPT_STATUSES),
   order: choice(['newest', 'oldest']),
 });

@@ -55,6 +55,7 @@ async function receipts({ records, index }) {
     updatedAt: 'text not null',
   });
   await index('receipts', ['agentId', 'tab', 'seq']);
+  await index('receipts', ['agentId', 'status', 'seq']);
   await index('receipts', ['agentId', 'seq']);
   await index('receipts', ['tab', 'seq']);
   await index('receipts', ['status', 'seq']);

@@ -1,4 +1,4 @@
-import { statusesIn } from '../../../rules/schemas/receipts.js';
+import { among } from '../../db/lists.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
 import { selectVisible } from '../../http/scope.js';
 import { matchingReceipts } from '../lookup/receipt-search.js';
@@ -7,30 +7,38 @@ import { presentReceipt, selectReceipts } from './view.js';
 export async function listReceipts(db, user, input) {
   const { tab, q, status, agentId, order, ...page } = input;
   const matches = q && (await matchingReceipts(db, user, q));
-  const filters = query =>
-    query
-      .$call(whereGiven({ 'receipts.agentId': agentId }))
-      .$if(Boolean(status), all =>
-        all.where('receipts.status', 'in', statusesIn(status)),
-      )
-      .$if(Boolean(matches), all => all.where(matches));
+  const receipts = selectVisible(db, user, 'receipts')
+    .$call(whereGiven({ agentId }))
+    .$if(Boolean(status), all => all.where('status', 'in', status.split(',')))
+    .$if(Boolean(matches), all => all.where(matches));
 
+  // The page is chosen from the indexes alone. With the agents joined in,
+  // SQLite would sort every match of a filter on several statuses.
+  const direction = order === 'oldest' ? 'asc' : 'desc';
   const list = await pageOf(
-    selectReceipts(db, user).$call(filters).$call(whereGiven({ tab })),
+    receipts.select('seq').$call(whereGiven({ tab })),
     page,
     {
-      by: ['receipts.seq'],
-      direction: order === 'oldest' ? 'asc' : 'desc',
-      present: rows => rows.map(row => presentReceipt(user, row)),
+      by: ['seq'],
+      direction,
+      present: rows =>
+        receiptsAt(
+          db,
+          user,
+          rows.map(row => row.seq),
+          direction,
+        ),
     },
   );
-  if (!tab) {
-    return list;
-  }
-  const counts = await countByTab(
-    selectVisible(db, user, 'receipts').$call(filters),
-  );
-  return { ...list, counts };
+  return tab ? { ...list, counts: await countByTab(receipts) } : list;
+}
+
+async function receiptsAt(db, user, seqs, direction) {
+  const rows = await selectReceipts(db, user)
+    .where(among(db, 'receipts.seq', seqs, 'bigint'))
+    .orderBy('receipts.seq', direction)
+    .execute();
+  return rows.map(row => presentReceipt(user, row));
 }
 
 // Shipped receipts pile up for years. Counting all and taking the pending ones
