@@ -31,7 +31,6 @@ export async function buildApp(settings) {
     bodyLimit: MAX_BODY_KB * 1024,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
-    exposeHeadRoutes: false,
     frameworkErrors: answerError,
     clientErrorHandler: answerUnreadable,
     ajv: { customOptions: AJV_OPTIONS },

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import envSchema from 'env-schema';
 import { OperatorError } from './operator-error.js';
@@ -50,12 +51,21 @@ function readVariables(env) {
   }
 }
 
-// true, false, a number of proxies, or their addresses.
 function proxyTrustOf(text) {
   if (/^(true|false)$/i.test(text)) {
     return text.toLowerCase() === 'true';
   }
-  return /^\d+$/.test(text) ? (address, hop) => hop < Number(text) : text;
+  if (/^\d+$/.test(text)) {
+    return (address, hop) => hop < Number(text);
+  }
+  if (
+    !text.split(',').every(range => isIP(range.trim().replace(/\/\d+$/, '')))
+  ) {
+    throw new OperatorError(
+      'TRUST_PROXY must be true, a number of proxies, or their IP addresses with commas.',
+    );
+  }
+  return text;
 }
 
 export function readSettings(env, overrides) {

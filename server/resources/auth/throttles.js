@@ -3,7 +3,8 @@ import { tooOften } from '../../http/refusals/general.js';
 const MINUTE = 60_000;
 const REMEMBERED_KEYS = 50_000;
 
-// Both count by account, never by address alone: a whole warehouse may share one.
+// Sign-in is slowed by account, never by address alone: a whole warehouse may
+// share one.
 export function createThrottles(app) {
   const counter = (max, minutes, keyGenerator) =>
     app.createRateLimit({
@@ -20,7 +21,11 @@ export function createThrottles(app) {
     5,
     request => `${request.ip} ${accountOf(request)}`,
   );
-  const resets = counter(5, 15, accountOf);
+  // The second keeps one address from flooding the jobs table with made-up emails.
+  const resets = [
+    counter(5, 15, accountOf),
+    counter(200, 15, request => request.ip),
+  ];
 
   async function refuseIfGuessing(request) {
     const { isExceeded, ttlInSeconds } = await guesses(request, {
@@ -45,9 +50,11 @@ export function createThrottles(app) {
     },
 
     async reset(request) {
-      const { isExceeded, ttlInSeconds } = await resets(request);
-      if (isExceeded) {
-        throw tooOften('reset requests', ttlInSeconds);
+      for (const count of resets) {
+        const { isExceeded, ttlInSeconds } = await count(request);
+        if (isExceeded) {
+          throw tooOften('reset requests', ttlInSeconds);
+        }
       }
     },
   };
