@@ -1,33 +1,23 @@
 import { inWords, isCorrection, RECEIPT_TABS } from '../../rules/statuses';
 import { newId } from '../device/ids';
 import { changed } from '../store/queue/effects';
-import { currentUser } from '../store/session';
 import { paths } from './paths';
+import { waitingMovement } from './waitingMovement';
 
 export { useReceipt, useReceipts } from './receiptQueries';
 
 export const receiptName = ({ number, tempCode }) => number ?? tempCode;
 
 /** A receipt's new status, with the row that it will get in the history. */
-export function statusEffect(receipt, { id = newId(), status, set, ...facts }) {
-  const at = new Date().toISOString();
+export function statusEffect(receipt, { status, set, ...facts }) {
+  const movement = waitingMovement(receipt, status, {
+    receiptId: receipt.id,
+    receiptNumber: receiptName(receipt),
+    ...facts,
+  });
   return changed('receipt', receipt, {
     set: { status, ...set },
-    add: {
-      movements: [
-        {
-          id,
-          at,
-          receiptId: receipt.id,
-          receiptNumber: receiptName(receipt),
-          fromStatus: receipt.status,
-          toStatus: status,
-          userName: currentUser().displayName,
-          attachments: [],
-          ...facts,
-        },
-      ],
-    },
+    add: { movements: [movement] },
   });
 }
 

@@ -30,6 +30,7 @@ export default function ReceiptPicker({
   empty = NONE,
   onPick,
   onClose,
+  onDone = onClose,
 }) {
   const [search, setSearch] = useState('');
   const [scanning, setScanning] = useState(false);
@@ -66,7 +67,7 @@ export default function ReceiptPicker({
       toOption={asOption}
       selected={selected}
       empty={empty}
-      footer={several && <Button label="Done" onPress={onClose} />}
+      footer={several && <Button label="Done" onPress={onDone} />}
       onSearch={setSearch}
       onScan={() => setScanning(true)}
       onPick={receipt => onPick(receipt)}

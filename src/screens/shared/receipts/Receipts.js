@@ -5,6 +5,7 @@ import { inWords, RECEIPT_TABS } from '../../../../rules/statuses';
 import { useReceipts } from '../../../api/receipts';
 import { List, Notice, Page, Tabs } from '../../../components';
 import { plural } from '../../../utils/format';
+import { searchTextOf } from '../scanning/readTyped';
 import ReceiptCard from './ReceiptCard';
 import ReceiptSearch from './ReceiptSearch';
 
@@ -41,8 +42,7 @@ export default function Receipts({ navigation }) {
   const elsewhere = receipts.counts?.[otherTab];
   const unanswered = receipts.error?.unreachable;
 
-  const searchFor = scan =>
-    setSearch(scan.receiptNumber ?? scan.reading.serial);
+  const searchFor = scan => setSearch(searchTextOf(scan));
 
   return (
     <Page title="Receipts" query={receipts} scroll={false}>
