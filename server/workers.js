@@ -2,11 +2,11 @@ import { Piscina } from 'piscina';
 
 const TASK_TIMEOUT_MS = 60_000;
 
-// Threads start on demand and end when idle, which gives their memory back.
-// They yield the processor to the thread that answers requests.
+// One thread, since each costs about 70 MB. It starts on demand, ends when
+// idle, and yields the processor to the thread that answers requests.
 const pool = new Piscina({
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: 1,
   idleTimeout: 30_000,
   niceIncrement: 10,
   resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { readSerial } from '../../rules/serials/readSerial.js';
 import { examinePicture } from '../pictures/examine.js';
 
@@ -16,10 +15,7 @@ export const examinationWorker = ({ db, log }, files) => ({
       .select('fileKey')
       .where('id', '=', id)
       .executeTakeFirst();
-    return (
-      attachment &&
-      examinePicture(await readFile(files.pathOf(attachment.fileKey)))
-    );
+    return attachment && examinePicture(files.pathOf(attachment.fileKey));
   },
 
   async succeeded(trx, { subjectId: id, result }) {

@@ -19,8 +19,8 @@ const MAGIC_NUMBERS = {
 sharp.cache(false);
 sharp.concurrency(1);
 
-// Two at a time bounds memory, and leaves libuv threads for files and sign-in.
-const inTurn = pLimit(2);
+// One at a time bounds memory, and leaves cores and libuv threads for requests.
+const inTurn = pLimit(1);
 
 /** Waits for a turn to run sharp. What it cannot decode is a damaged picture. */
 export const decode = pipeline =>
@@ -58,15 +58,15 @@ export const proveWhole = (bytes, { width, height }) =>
   );
 
 /** A sharp pipeline: upright, on white, and at most `longSide` pixels. */
-export const fitted = (bytes, longSide) =>
-  sharp(bytes, { autoOrient: true })
+export const fitted = (picture, longSide) =>
+  sharp(picture, { autoOrient: true })
     .flatten({ background: 'white' })
     .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true });
 
 /** One byte of brightness a pixel, row by row. */
-export async function greyPixels(bytes, longSide) {
+export async function greyPixels(picture, longSide) {
   const { data, info } = await decode(() =>
-    fitted(bytes, longSide)
+    fitted(picture, longSide)
       .greyscale()
       .raw()
       .toBuffer({ resolveWithObject: true }),

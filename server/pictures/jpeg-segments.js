@@ -27,9 +27,12 @@ export function withoutMetadata(jpeg) {
     }
     if (jpeg[at + 1] === START_OF_SCAN) {
       const end = jpeg.indexOf(END_OF_IMAGE, at);
-      return end < 0
-        ? null
-        : Buffer.concat([...kept, jpeg.subarray(at, end), END_OF_IMAGE]);
+      if (end < 0) {
+        return null;
+      }
+      kept.push(jpeg.subarray(at, end + END_OF_IMAGE.length));
+      const keptLength = kept.reduce((sum, part) => sum + part.length, 0);
+      return keptLength === jpeg.length ? jpeg : Buffer.concat(kept);
     }
     const isPadding = jpeg[at + 1] === 0xff;
     const length = isPadding ? 1 : 2 + jpeg.readUInt16BE(at + 2);
