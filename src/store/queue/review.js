@@ -10,8 +10,11 @@ function fromCurrent(call, current) {
   if (!fromStatus || !current?.status || current.status === fromStatus) {
     return call;
   }
-  // Only a receipt's transition names a status; other commands take no note.
-  const isCorrection = status && !isNextStep(current.status, status);
+  // A dispatch's or a note's command has no corrections: it is allowed or not.
+  if (!status) {
+    return { ...call, key: newId(), data: { ...call.data, fromStatus: null } };
+  }
+  const isCorrection = !isNextStep(current.status, status);
   return {
     ...call,
     key: newId(),
