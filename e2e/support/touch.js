@@ -1,4 +1,6 @@
 const STEPS = 10;
+// A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+const REST_MS = 150;
 
 const between = (from, to, share) => ({
   x: from.x + (to.x - from.x) * share,
@@ -33,6 +35,7 @@ export async function touchScreen(page) {
         await send('touchMove', pointsAt(leg, step / STEPS));
       }
     }
+    await page.waitForTimeout(REST_MS);
     await send('touchEnd', []);
   }
 
