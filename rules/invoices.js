@@ -4,8 +4,6 @@ export const INVOICE_PREFIX = 'INV-';
 export const MAX_INVOICE_LINES = 100;
 export const MAX_QUANTITY = 1_000_000;
 
-export const invoiceName = ({ number }) => number ?? 'New invoice';
-
 /** What a typed search must find in a number: "inv 1007" means INV-1007. */
 export const numberSought = typed =>
   typed

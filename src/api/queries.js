@@ -90,9 +90,17 @@ function unsearched(type, url, { q: _, ...params }) {
 /**
  * A list, page by page, with the queue's effects on it. `belongs` is the
  * server's filter as a function, memoised: it places queued records, and
- * searches the cached list when `params.q` cannot reach the server.
+ * searches the cached list when `params.q` cannot reach the server. For a
+ * total that comes with the list, `summarise(firstPage, { items, effects,
+ * belongs })` gives its value after the queued work.
  */
-export function useList({ type, url, params = {}, belongs = everything }) {
+export function useList({
+  type,
+  url,
+  params = {},
+  belongs = everything,
+  summarise,
+}) {
   const { q, ...filters } = params;
   const asked = q ? params : filters;
   const query = useInfiniteQuery({
@@ -119,10 +127,12 @@ export function useList({ type, url, params = {}, belongs = everything }) {
       effects,
       belongs,
     );
+    const [first] = fetched?.pages ?? [];
+    const totals = first && summarise?.(first, { items, effects, belongs });
     return fetched || (failed && shown.length)
-      ? { ...fetched?.pages[0], items: shown }
+      ? { ...first, ...totals, items: shown }
       : undefined;
-  }, [fetched, cached, effects, belongs, failed]);
+  }, [fetched, cached, effects, belongs, summarise, failed]);
 
   return {
     ...showing(query, data, dataUpdatedAt),

@@ -18,6 +18,7 @@ export { default as Progress } from './feedback/Progress';
 export { default as ToastHost } from './feedback/ToastHost';
 export { default as Choice } from './fields/Choice';
 export { default as DateField } from './fields/DateField';
+export { default as FilterField } from './fields/FilterField';
 export { default as Labelled } from './fields/Labelled';
 export { default as PickerField } from './fields/PickerField';
 export { default as PickerSheet } from './fields/PickerSheet';

@@ -14,7 +14,11 @@ import EditDispatch from '../screens/admin/dispatch/EditDispatch';
 import NewDispatch from '../screens/admin/dispatch/NewDispatch';
 import ReopenDispatch from '../screens/admin/dispatch/ReopenDispatch';
 import DeliverCargo from '../screens/admin/handover/DeliverCargo';
+import EditInvoice from '../screens/admin/invoices/EditInvoice';
+import NewInvoice from '../screens/admin/invoices/NewInvoice';
+import RecordPayment from '../screens/admin/invoices/RecordPayment';
 import More from '../screens/admin/More';
+import Movements from '../screens/admin/movements/Movements';
 import Agents from '../screens/admin/people/Agents';
 import EditAgent from '../screens/admin/people/EditAgent';
 import EditStaffMember from '../screens/admin/people/EditStaffMember';
@@ -32,6 +36,7 @@ import Search from '../screens/admin/search/Search';
 import RegisterTrackings from '../screens/admin/trackings/rapid-entry/RegisterTrackings';
 import TrackingDetail from '../screens/admin/trackings/TrackingDetail';
 import Trackings from '../screens/admin/trackings/Trackings';
+import Invoices from '../screens/shared/invoices/Invoices';
 import Receipts from '../screens/shared/receipts/Receipts';
 
 // Tab order: Search, Receive, Trackings, Dispatch, More.
@@ -53,17 +58,22 @@ export const screens = {
   EditAgent,
   EditDeliveryNote,
   EditDispatch,
+  EditInvoice,
   EditReceipt,
   EditStaffMember,
+  Invoices,
   LocateCargo,
+  Movements,
   NewAgent,
   NewDeliveryNote,
   NewDispatch,
+  NewInvoice,
   NewStaffMember,
   Processing,
   ReassignReceipt,
   Receipts,
   ReceiveCargo,
+  RecordPayment,
   RegisterTrackings,
   ReopenDispatch,
   SignDeliveryNote,

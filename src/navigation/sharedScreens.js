@@ -1,5 +1,6 @@
 import AddPages from '../screens/shared/documents/capture/AddPages';
 import Viewer from '../screens/shared/documents/viewer/Viewer';
+import InvoiceDetail from '../screens/shared/invoices/InvoiceDetail';
 import ReceiptDetail from '../screens/shared/receipts/ReceiptDetail';
 import ChangePassword from '../screens/shared/sign-in/ChangePassword';
 import Sync from '../screens/shared/sync/Sync';
@@ -7,6 +8,7 @@ import Sync from '../screens/shared/sync/Sync';
 export const screens = {
   AddPages,
   ChangePassword,
+  InvoiceDetail,
   ReceiptDetail,
   Sync,
   Viewer,

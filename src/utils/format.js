@@ -33,6 +33,8 @@ export const age = dated(date =>
 
 export const dollars = ifPresent(inDollars);
 
+export const quantity = ifPresent(grouped.format);
+
 export const pounds = ifPresent(weight => `${grouped.format(weight)} lb`);
 
 export const cubicFeet = ifPresent(volume => `${grouped.format(volume)} cu ft`);

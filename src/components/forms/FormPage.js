@@ -22,6 +22,7 @@ export default function FormPage({
   submitLabel = 'Save',
   submitDisabled,
   secondary,
+  summary,
   keepsDraft,
   onStartOver,
   ...page
@@ -67,6 +68,7 @@ export default function FormPage({
         footer={
           <>
             <FormError />
+            {summary}
             <ButtonRow>
               {secondary}
               <Button

@@ -41,14 +41,16 @@ export function applyEffect(record, { set, add = {}, remove = {}, waiting }) {
   return result;
 }
 
-/** By record id, the effects that data fetched at `fetchedAt` may lack. */
-export function effectsSince(fetchedAt, type, { actions, accepted }) {
+/** In order, the actions that data fetched at `fetchedAt` may lack. */
+export const actionsSince = (fetchedAt, { actions, accepted }) => [
+  ...accepted.filter(action => action.acceptedAt >= fetchedAt),
+  ...actions.filter(action => !action.refusal),
+];
+
+/** The effects of those actions on one type of record, by record id. */
+export function effectsSince(fetchedAt, type, queue) {
   const byId = new Map();
-  const unseen = [
-    ...accepted.filter(action => action.acceptedAt >= fetchedAt),
-    ...actions.filter(action => !action.refusal),
-  ];
-  for (const action of unseen) {
+  for (const action of actionsSince(fetchedAt, queue)) {
     for (const effect of action.effects) {
       if (effect.type === type) {
         const earlier = byId.get(effect.before.id) ?? [];

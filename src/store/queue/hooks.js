@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { currentUser, useUser } from '../session';
-import { effectsSince } from './effects';
+import { actionsSince, effectsSince } from './effects';
 import { actionsBy } from './order';
 import { useQueue } from './state';
 
@@ -11,17 +11,26 @@ export function useOwnActions() {
   return useMemo(() => actionsBy(actions, user), [actions, user]);
 }
 
-export function useEffectsSince(fetchedAt, type) {
+function useOwnQueue() {
   const actions = useOwnActions();
   const accepted = useQueue(state => state.accepted);
   const user = useUser();
   return useMemo(
-    () =>
-      effectsSince(fetchedAt, type, {
-        actions,
-        accepted: actionsBy(accepted, user),
-      }),
-    [fetchedAt, type, actions, accepted, user],
+    () => ({ actions, accepted: actionsBy(accepted, user) }),
+    [actions, accepted, user],
+  );
+}
+
+export function useActionsSince(fetchedAt) {
+  const queue = useOwnQueue();
+  return useMemo(() => actionsSince(fetchedAt, queue), [fetchedAt, queue]);
+}
+
+export function useEffectsSince(fetchedAt, type) {
+  const queue = useOwnQueue();
+  return useMemo(
+    () => effectsSince(fetchedAt, type, queue),
+    [fetchedAt, type, queue],
   );
 }
 

@@ -1,0 +1,27 @@
+import PickerField from './PickerField';
+
+const EVERYTHING = Object.freeze({});
+
+// Narrows a list to one record's rows. The first choice, named by `all`,
+// widens it again, and its value is undefined.
+export default function FilterField({
+  all,
+  value = '',
+  onChange,
+  query,
+  toOption,
+  ...picker
+}) {
+  const items = [EVERYTHING, ...(query.data?.items ?? [])];
+  return (
+    <PickerField
+      value={value}
+      onChange={picked => onChange(picked || undefined)}
+      query={{ ...query, data: { items } }}
+      toOption={item =>
+        item === EVERYTHING ? { value: '', label: all } : toOption(item)
+      }
+      {...picker}
+    />
+  );
+}
