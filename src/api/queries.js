@@ -55,10 +55,11 @@ export const recordQuery = (type, id, url) => ({
  * One record with the queue's effects on it. Until the server has answered, a
  * list's row or `known` stands in, and `empty` gives the lists that rows lack.
  */
-export function useRecord({ type, id, url, empty, known }) {
+export function useRecord({ type, id, url, empty, known, refetchInterval }) {
   const query = useScreenQuery({
     ...recordQuery(type, id, url),
     enabled: Boolean(id),
+    refetchInterval,
   });
   const gone = query.error?.status === 404;
   const source = useMemo(() => {

@@ -17,29 +17,33 @@ import { useList, useRecord } from './queries';
 
 const INDEXED_FIELDS = [...RECEIPT_COLUMNS, 'agent', 'trackings'];
 
+const EMAIL_CHECK_MS = 4000;
+
+/** An email leaves after its movement is saved, so its state is asked again. */
+const refetchInterval = ({ state }) =>
+  state.data?.movements[0]?.email?.state === 'Queued' && EMAIL_CHECK_MS;
+
 /** When the phone's index was last whole, while it is all there is; else 0. */
 function useOfflineIndex() {
   const offline = useOffline();
   return useLookupIndex(state => (offline ? state.asOf : 0));
 }
 
-/**
- * A receipt's `trackings`, `movements`, `attachments` and `instruction` are
- * undefined until the phone has them, which is not the same as having none.
- */
+/** A list's row, or the index's, has no history, documents or instruction. */
+export const isWhole = receipt => receipt.instruction !== undefined;
+
+/** What the phone does not have yet is undefined, which is not the same as none. */
 export function useReceipt(id) {
   const known = useKnownReceipt(id);
   const url = paths.receipts(id);
-  const query = useRecord({ type: 'receipt', id, url, known });
+  const query = useRecord({ type: 'receipt', id, url, known, refetchInterval });
   const indexIsNewer = useOfflineIndex() > query.dataUpdatedAt;
 
   const data = useMemo(() => {
-    if (!query.data || !known) {
+    if (!query.data || !known || (isWhole(query.data) && !indexIsNewer)) {
       return query.data;
     }
-    const fields = INDEXED_FIELDS.filter(
-      field => indexIsNewer || query.data[field] === undefined,
-    );
+    const fields = indexIsNewer ? INDEXED_FIELDS : ['trackings'];
     return {
       ...query.data,
       ...Object.fromEntries(fields.map(field => [field, known[field]])),

@@ -4,7 +4,7 @@ import { changed } from '../store/queue/effects';
 import { paths } from './paths';
 import { waitingMovement } from './waitingMovement';
 
-export { useReceipt, useReceipts } from './receiptQueries';
+export { isWhole, useReceipt, useReceipts } from './receiptQueries';
 
 export const receiptName = ({ number, tempCode }) => number ?? tempCode;
 

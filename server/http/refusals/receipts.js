@@ -1,3 +1,8 @@
+import {
+  SIGNATURE_NEEDED,
+  SIGNER_NEEDED,
+} from '../../../rules/schemas/handOver.js';
+import { SHELF_NEEDED } from '../../../rules/schemas/receiptForms.js';
 import { ALL_SIDES_OR_NONE } from '../../../rules/schemas/receipts.js';
 import { inWords } from '../../../rules/statuses.js';
 import { changedMeanwhile } from './general.js';
@@ -28,21 +33,13 @@ export const packedByDispatchOnly = () =>
   );
 
 export const shelfNeeded = () =>
-  fieldRefusal(
-    'shelf_needed',
-    'location',
-    'Enter the shelf where the goods are.',
-  );
+  fieldRefusal('shelf_needed', 'location', SHELF_NEEDED);
 
 export const signerNeeded = () =>
-  fieldRefusal(
-    'signer_needed',
-    'signer',
-    'Enter the name of the person signing.',
-  );
+  fieldRefusal('signer_needed', 'signer', SIGNER_NEEDED);
 
 export const signatureNeeded = () =>
-  fieldRefusal('signature_needed', 'signature', 'A signature is required.');
+  fieldRefusal('signature_needed', 'signature', SIGNATURE_NEEDED);
 
 export const signatureUsed = () =>
   fieldRefusal(

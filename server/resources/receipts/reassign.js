@@ -1,17 +1,9 @@
+import { statusAfterReassigning } from '../../../rules/statuses.js';
 import { onDeliveryNote, sameAgent } from '../../http/refusals/receipts.js';
 import { chosenAgent } from '../agents/operations.js';
 import { changeStatus } from './change-status.js';
 import { getReceipt } from './detail.js';
 import { findReceipt } from './view.js';
-
-// The former agent's instruction is cancelled, so the receipt stops waiting on
-// it, and does not leave in a dispatch that was chosen by it.
-function statusAfter({ status, receivedAt }) {
-  if (status === 'InstructionGiven' && receivedAt) {
-    return 'Received';
-  }
-  return status === 'Packed' ? 'Located' : status;
-}
 
 // A delivery note covers one agent's receipts.
 async function leaveDeliveryNotes(trx, receiptId) {
@@ -40,7 +32,7 @@ export async function reassignReceipt(trx, user, { id, agentId, note }) {
     throw sameAgent();
   }
   await changeStatus(trx, user, receipt, {
-    status: statusAfter(receipt),
+    status: statusAfterReassigning(receipt),
     correction: true,
     agentId,
     note: `Reassigned from ${receipt.agentCode} to ${agent.code}: ${note}`,

@@ -1,4 +1,4 @@
-import { isNextStep } from '../../../rules/statuses.js';
+import { isCorrection, isNextStep } from '../../../rules/statuses.js';
 import {
   correctionNeedsNote,
   packedByDispatchOnly,
@@ -8,9 +8,6 @@ import { getReceipt } from './detail.js';
 import { findReceipt } from './view.js';
 
 const EMAIL_TEMPLATES = { Received: 'received', Delivered: 'delivered' };
-
-// Steps that an instruction or a dispatch normally takes. By hand, they are corrections.
-const TAKEN_ELSEWHERE = ['InstructionGiven', 'Shipped'];
 
 // Without `fromStatus`, a step that makes no sense now and gives no reason is
 // taken for one decided on an old status.
@@ -30,8 +27,7 @@ export async function transitionReceipt(trx, user, input) {
     throw packedByDispatchOnly();
   }
 
-  const correction =
-    !isNextStep(receipt.status, status) || TAKEN_ELSEWHERE.includes(status);
+  const correction = isCorrection(receipt.status, status);
   if (correction && !change.note) {
     throw correctionNeedsNote(receipt.status, status);
   }

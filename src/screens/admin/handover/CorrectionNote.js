@@ -19,7 +19,7 @@ export default function CorrectionNote({ receipt, status }) {
       <Field
         name="note"
         label="Note"
-        hint="Why. Agents do not see it."
+        hint="Say why. Agents never see this note."
         multiline
       />
     </Card>

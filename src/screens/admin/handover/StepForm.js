@@ -71,7 +71,7 @@ export default function StepForm({
               name="location"
               label="Shelf"
               keypad="code"
-              placeholder="B-12"
+              hint="Such as B-12"
             />
           )}
         </Card>

@@ -49,7 +49,7 @@ export default function ReassignReceipt({ navigation, route }) {
             <Field
               name="note"
               label="Note"
-              hint="Why. Agents do not see it."
+              hint="Say why. Agents never see this note."
               multiline
             />
           </Card>

@@ -36,6 +36,8 @@ export default function ReceiveForm({ chosen, trackingIds }) {
     name: ['status', 'agentId'],
   });
   const receives = status === 'Received';
+  // Either this form has saved it in part, or a colleague has been at it.
+  const hasMoved = receipt && (!chosen || receipt.status !== 'Registered');
 
   return (
     <FormPage
@@ -43,7 +45,7 @@ export default function ReceiveForm({ chosen, trackingIds }) {
       submitLabel={receives ? 'Receive' : 'Save'}
       {...saving}
     >
-      {receipt && <ReceiptCard receipt={receipt} />}
+      {hasMoved && <ReceiptCard receipt={receipt} />}
       <CargoFields receipt={receipt} />
       <Card>
         <Field

@@ -4,7 +4,7 @@ import { lazy } from 'yup';
 import { stepSchema } from '../../../../rules/schemas/receiptForms';
 import { newReceiptSchema } from '../../../../rules/schemas/receipts';
 import { createReceipt } from '../../../api/receiptDetails';
-import { useReceipt } from '../../../api/receipts';
+import { receiptName, useReceipt } from '../../../api/receipts';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import { STEP_DEFAULTS, stepWrites } from '../handover/stepWrites';
 import { useStillReceipt } from '../handover/useStillReceipt';
@@ -77,7 +77,11 @@ export function useReceiving({ chosen, trackingIds, onSaved }) {
       writes.push(...stepWrites(subject, values));
     }
     try {
-      await write(writes, receives ? 'Cargo received' : 'Receipt saved');
+      await write(
+        writes,
+        ({ answers: [saved = subject] }) =>
+          `${receiptName(saved)} ${receives ? 'received' : 'saved'}`,
+      );
       return subject.id;
     } catch (refusal) {
       if (refusal.answers?.length) {

@@ -6,20 +6,20 @@ import { joined, moment } from '../../../utils/format';
 import MovementPictures from '../documents/MovementPictures';
 import EmailState from './EmailState';
 
-function factsOf({ type, fromStatus, toStatus, location, signer, userName }) {
-  const changed =
-    type === 'StatusChanged' && fromStatus && fromStatus !== toStatus;
+function factsOf(movement) {
+  const { fromStatus, toStatus, note, location, userName } = movement;
+  const corrected = note && fromStatus && fromStatus !== toStatus;
   return joined(
-    changed && `Was ${inWords(fromStatus).toLowerCase()}`,
+    corrected && `Was ${inWords(fromStatus).toLowerCase()}`,
     location && `Shelf ${location}`,
-    signer && `Signed by ${signer}`,
-    userName,
+
+    userName && `By ${userName}`,
   );
 }
 
 /** One entry of a history. With `subject`, it says which record moved. */
 export default function MovementRow({ movement, subject }) {
-  const { toStatus, at, note, email, waiting } = movement;
+  const { toStatus, at, signer, note, email, waiting } = movement;
   const name =
     movement.serial ??
     movement.receiptNumber ??
@@ -35,6 +35,7 @@ export default function MovementRow({ movement, subject }) {
         <Text variant="detail">{moment(at)}</Text>
       </View>
       {!!facts && <Text variant="detail">{facts}</Text>}
+      {!!signer && <Text variant="detail">Signed by {signer}</Text>}
       {!!note && <Text>{note}</Text>}
       {!!email && <EmailState email={email} />}
       <MovementPictures movement={movement} name={name} />

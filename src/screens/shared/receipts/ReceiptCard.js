@@ -1,5 +1,5 @@
 import { receiptName } from '../../../api/receipts';
-import { Card, Facts, StatusDot } from '../../../components';
+import { Card, Facts, StatusDot, Text } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import { day, joined, pounds } from '../../../utils/format';
 
@@ -19,6 +19,11 @@ export default function ReceiptCard({ receipt, onPress, children }) {
       right={<StatusDot status={receipt.status} waiting={receipt.waiting} />}
       onPress={onPress}
     >
+      {isAdmin && (
+        <Text numberOfLines={2}>
+          {joined(receipt.shipperName, receipt.description)}
+        </Text>
+      )}
       <Facts
         columns={3}
         facts={[

@@ -1,5 +1,5 @@
 import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
-import { receiptName, useReceipt } from '../../../api/receipts';
+import { isWhole, receiptName, useReceipt } from '../../../api/receipts';
 import { Notice, Page } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import Documents from '../documents/Documents';
@@ -42,7 +42,7 @@ export default function ReceiptDetail({ navigation, route }) {
           <InstructionCard instruction={receipt.instruction} />
           <Documents parentType="receipt" parent={receipt} />
           <ReceiptTrackings trackings={receipt.trackings} />
-          {receipt.instruction === undefined && !!query.error && (
+          {!isWhole(receipt) && !!query.error && (
             <Notice message="The instruction and the full history are not on this phone yet." />
           )}
           <History movements={historyOf(receipt)} />

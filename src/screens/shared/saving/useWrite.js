@@ -10,14 +10,18 @@ export function useScreenSignal() {
   return screen.signal;
 }
 
-/** Waits for a batch as `verdictOn` does, and tells the user that it is `done`. */
+/**
+ * Waits for a batch as `verdictOn` does, and tells the user that it is `done`:
+ * a sentence, or a function that makes one from the verdict.
+ */
 export async function awaitBatch(batch, done, signal) {
   try {
     const verdict = await verdictOn(batch, signal);
-    if (done && verdict.queued) {
-      toast.info(`${done}. Waiting to sync.`);
-    } else if (done) {
-      toast.good(done);
+    const words = typeof done === 'function' ? done(verdict) : done;
+    if (words && verdict.queued) {
+      toast.info(`${words}. Waiting to sync.`);
+    } else if (words) {
+      toast.good(words);
     }
     return verdict;
   } catch (refusal) {

@@ -35,6 +35,11 @@ function intended({ effects: [effect], title }) {
     : title;
 }
 
+function lastChange(record) {
+  const [latest] = record?.movements ?? [];
+  return latest && joined(moment(latest.at), latest.userName, latest.note);
+}
+
 export default function ParkedAction({ action, queue }) {
   const { message, current } = action.refusal;
   const { photos, words } = picturesOf(action, queue);
@@ -70,7 +75,7 @@ export default function ParkedAction({ action, queue }) {
           {
             label: 'On the server',
             value: current?.status ? inWords(current.status) : 'Not saved',
-            detail: moment(current?.updatedAt),
+            detail: lastChange(current),
           },
         ]}
       />
