@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { addAdmin } from './commands/add-admin.js';
+import { demo } from './commands/demo.js';
 import { serve } from './commands/serve.js';
 import { Refusal } from './http/refusals/refusal.js';
 import { OperatorError } from './operator-error.js';
@@ -11,6 +12,7 @@ program
     "The server of Cargo Tracker, a freight forwarder's warehouse app.",
   )
   .addCommand(serve)
+  .addCommand(demo)
   .addCommand(addAdmin)
   .addHelpText(
     'after',

@@ -34,7 +34,7 @@ export async function openDatabase({ databaseUrl, dataDir, inMemory }) {
   }
 }
 
-async function claimDataFolder(dataDir) {
+export async function claimDataFolder(dataDir) {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     await access(dataDir, constants.W_OK);
