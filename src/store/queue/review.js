@@ -7,12 +7,16 @@ import { changeAction, removeActions } from './state';
 /** A transition that starts from the status the server has now. */
 function fromCurrent(call, current) {
   const { fromStatus, status, note } = call.data ?? {};
-  if (!fromStatus || !current?.status || current.status === fromStatus) {
+  if (!fromStatus || !current?.status) {
     return call;
   }
   // A dispatch's or a note's command has no corrections: it is allowed or not.
   if (!status) {
-    return { ...call, key: newId(), data: { ...call.data, fromStatus: null } };
+    const data = { ...call.data, fromStatus: null, fromReceiptIds: null };
+    return { ...call, key: newId(), data };
+  }
+  if (current.status === fromStatus) {
+    return call;
   }
   const isCorrection = !isNextStep(current.status, status);
   return {
