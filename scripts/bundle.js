@@ -31,10 +31,10 @@ const node = (script, args) =>
 const asFlags = options =>
   Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
 
-const dependencies = Object.keys(
-  readJson(join(ROOT, 'package.json')).dependencies,
-);
-const nativeLibraries = dependencies.filter(name =>
+// The app's libraries are devDependencies, so that a server installs none of them.
+const { dependencies, devDependencies } = readJson(join(ROOT, 'package.json'));
+const libraries = Object.keys({ ...dependencies, ...devDependencies });
+const nativeLibraries = libraries.filter(name =>
   fs
     .readdirSync(installed(name))
     .some(file => file.endsWith('.podspec') && name !== 'react-native'),
