@@ -1,13 +1,17 @@
 import { useLookup } from '../../../api/lookup';
 import { List, Loading, Scroller, SectionTitle } from '../../../components';
+import { useOffline } from '../../../store/connection';
 import { asOf, joined } from '../../../utils/format';
 import TrackingCard from '../trackings/TrackingCard';
 import { headingAt } from './headings';
 import NotFound from './NotFound';
+
 import ReceiptMatch from './ReceiptMatch';
+import { withSlipMarked } from './slips';
 
 export default function Matches({ value, onOpen }) {
   const answer = useLookup(value);
+  const offline = useOffline();
   if (!answer || (answer.pending && !answer.matches.length)) {
     return <Loading />;
   }
@@ -25,13 +29,15 @@ export default function Matches({ value, onOpen }) {
     !pending &&
     reading?.checkDigit === 'valid' &&
     matches.every(({ how }) => how === 'near' || how === 'photo');
+  // Offline, the banner tells the answer's age.
   const source =
     fromPhone &&
     !pending &&
-    `on this phone, ${asOf(answer.asOf || Date.now())}`;
+    (offline ? 'on this phone' : `on this phone ${asOf(answer.asOf || null)}`);
 
   function renderItem(match, at) {
-    const { type, record, matched } = match;
+    const { type, record } = match;
+    const matched = withSlipMarked(match, reading);
     const heading = headingAt(matches, at);
     const Match = type === 'receipt' ? ReceiptMatch : TrackingCard;
     return (

@@ -7,7 +7,7 @@ export default function AimingFrame({ hint }) {
     <View style={styles.room}>
       <View style={styles.frame} />
       {!!hint && (
-        <Text tone="inverse" centered style={styles.hint}>
+        <Text tone="inverse" centered>
           {hint}
         </Text>
       )}
@@ -21,7 +21,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    overflow: 'hidden',
+    // The shade around the frame stays under the cards.
+    zIndex: -1,
   },
   frame: {
     flex: 1,
@@ -30,14 +31,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.card,
     borderRadius: radius.tile,
-    // Keeps the frame in sight against a white label.
-    boxShadow: `0 0 0 1px ${colors.scrim}, inset 0 0 0 1px ${colors.scrim}`,
-  },
-  hint: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.tile,
-    backgroundColor: colors.scrim,
-    overflow: 'hidden',
+    boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
 });

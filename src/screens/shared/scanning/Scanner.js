@@ -4,7 +4,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import ImageIcon from 'lucide-react-native/icons/image';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { DarkHeader, IconButton, Notice } from '../../../components';
 import CodeCamera from '../../../device/CodeCamera';
 import { readDraft, writeDraft } from '../../../store/drafts';
@@ -89,7 +89,11 @@ export default function Scanner({
           )}
         </DarkHeader>
       </View>
-      <View style={styles.body}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.body}
+      >
         {showsField && (
           <ManualEntry
             startWith={startWith}
@@ -97,9 +101,7 @@ export default function Scanner({
             onRead={scanning.readText}
           />
         )}
-        {camera.trouble ? (
-          <CameraTrouble trouble={camera.trouble} onRetry={camera.retry} />
-        ) : (
+        {!camera.trouble && (
           <AimingFrame hint={!children && !asking && !typing && hint} />
         )}
         {asking && (
@@ -114,7 +116,10 @@ export default function Scanner({
         ) : (
           scanning.choices.length < 2 && children
         )}
-      </View>
+        {camera.trouble && (
+          <CameraTrouble trouble={camera.trouble} onRetry={camera.retry} />
+        )}
+      </ScrollView>
       {!typing && <HandScanner autoFocus onRead={scanning.readText} />}
     </View>
   );
@@ -123,5 +128,5 @@ export default function Scanner({
 const styles = StyleSheet.create({
   scanner: { flex: 1, backgroundColor: colors.night, overflow: 'hidden' },
   header: { backgroundColor: colors.scrim },
-  body: { flex: 1, gap: space.md, padding: space.md },
+  body: { flexGrow: 1, gap: space.md, padding: space.md },
 });

@@ -32,5 +32,5 @@ export const failsCheck = ({ outcome, tracking }) =>
 export const checkVerdict = ({ serial, carrier }) => ({
   tone: 'bad',
   title: 'Check the number',
-  message: `${groupSerial(serial)}\nRegistered, but it fails ${carrier}'s check digit.`,
+  message: `${groupSerial(serial)}\nRegistered as ${carrier}, but its check digit is wrong.`,
 });

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -19,6 +19,8 @@ import { useKeyboardOpen } from './useKeyboardOpen';
 import { useRapidEntry } from './useRapidEntry';
 import VerdictCard from './VerdictCard';
 
+const LIST_DELAY_MS = 80;
+
 const STATUSES = ['Arrived', 'Damaged', 'Expected'].map(value => ({
   value,
   label: value,
@@ -37,12 +39,17 @@ export default function RegisterTrackings({ navigation, route }) {
   const { entries, shown } = run;
   const [editing, setEditing] = useState(null);
   const keyboardOpen = useKeyboardOpen();
-  // The verdict is drawn first; the list can follow.
-  const listed = useDeferredValue(entries);
+  const [listed, setListed] = useState(entries);
   const openEntry = useLatest(entry =>
     canUndo(entry) ? setEditing(entry) : run.recall(entry),
   );
   const leave = () => navigation.goBack();
+
+  // The verdict is drawn first. FlashList cannot take useDeferredValue's second render.
+  useEffect(() => {
+    const timer = setTimeout(setListed, LIST_DELAY_MS, entries);
+    return () => clearTimeout(timer);
+  }, [entries]);
 
   usePreventRemove(entries.length > 0, async ({ data }) => {
     const unsure = countOf(entries, 'unsure');

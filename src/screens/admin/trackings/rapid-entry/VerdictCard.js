@@ -14,7 +14,7 @@ const storyOf = ({ status, registeredAt, receipt }) =>
         status === 'Damaged' && status,
         receiptName(receipt),
         receipt.agent?.code,
-        receipt.location && `Shelf ${receipt.location}`,
+        receipt.location,
       )
     : joined(status, moment(registeredAt));
 
