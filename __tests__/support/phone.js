@@ -19,7 +19,15 @@ const SCRAWL = [
 ];
 
 // Looked up each time, because a test may have reloaded the app's modules.
-const act = work => require('react').act(async () => work());
+async function act(work) {
+  const before = global.IS_REACT_ACT_ENVIRONMENT;
+  global.IS_REACT_ACT_ENVIRONMENT = true;
+  try {
+    await require('react').act(async () => work());
+  } finally {
+    global.IS_REACT_ACT_ENVIRONMENT = before;
+  }
+}
 
 function emptyFolder(name) {
   fs.rmSync(folder(name), { recursive: true });

@@ -62,7 +62,13 @@ export const newReceiptSchema = object({
   return !path || createError({ path, message: ALL_SIDES_OR_NONE });
 });
 
-export const receiptEditSchema = editOf(details);
+// `trackingIds` replaces the whole set. A phone that may be out of date adds
+// and removes instead, which leaves a colleague's links alone.
+export const receiptEditSchema = editOf({
+  ...details,
+  addTrackingIds: details.trackingIds,
+  removeTrackingIds: details.trackingIds,
+});
 
 const degrees = limit => {
   const range = `A coordinate lies between -${limit} and ${limit}.`;

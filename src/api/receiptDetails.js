@@ -1,7 +1,6 @@
 import { statusAfterReassigning } from '../../rules/statuses';
 import { volumeCuFt } from '../../rules/volume';
 import { newId } from '../device/ids';
-import { serverId } from '../store/queue/aliases';
 import { applyEffect, changed, created } from '../store/queue/effects';
 import { agentSummary } from './agents';
 import { paths } from './paths';
@@ -55,20 +54,13 @@ export function createReceipt({ trackingIds, ...details }) {
 /** The trackings to link and to take off go by id; the others stay. */
 export function editReceipt(receipt, { added, dropped, ...changes }) {
   const links = linkEffects(added, receipt);
-  const kept = receipt.trackings
-    .map(({ id }) => serverId(id))
-    .filter(id => !dropped.includes(id));
-  const trackingIds =
-    added.length || dropped.length
-      ? [...new Set([...kept, ...added])]
-      : undefined;
   return {
     title: `Edit ${receiptName(receipt)}`,
     requests: [
       {
         method: 'patch',
         url: paths.receipts(receipt.id),
-        data: { ...changes, trackingIds },
+        data: { ...changes, addTrackingIds: added, removeTrackingIds: dropped },
       },
     ],
     effects: [

@@ -23,7 +23,9 @@ export async function createReceipt(trx, user, { trackingIds, ...details }) {
   return getReceipt(trx, user, receipt);
 }
 
-export async function editReceipt(trx, user, { id, trackingIds, ...changes }) {
+export async function editReceipt(trx, user, input) {
+  const { id, trackingIds, addTrackingIds, removeTrackingIds, ...changes } =
+    input;
   const update = values =>
     trx.updateTable('receipts').set(values).where('id', '=', id);
 
@@ -39,6 +41,8 @@ export async function editReceipt(trx, user, { id, trackingIds, ...changes }) {
   if (trackingIds) {
     await replaceTrackings(trx, user, id, trackingIds);
   }
+  await unlinkTrackings(trx, user, id, removeTrackingIds);
+  await linkTrackings(trx, user, id, addTrackingIds);
   return getReceipt(trx, user, edited);
 }
 

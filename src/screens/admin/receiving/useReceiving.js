@@ -63,7 +63,7 @@ export function useReceiving({ chosen, trackingIds, onSaved }) {
   const [receipt, holding] = useStillReceipt(receiptId ? data : undefined);
 
   async function save(values, write) {
-    if (receiptId && !receipt?.trackings) {
+    if (receiptId && !receipt) {
       throw new Error(NOT_LOADED);
     }
     const { receipt: subject, writes } = detailWrites(
