@@ -49,6 +49,17 @@ export async function touchScreen(page) {
         [0.6, 0.35],
         [0.85, 0.55],
       ]),
+    async doubleTap(element) {
+      const { x, y, width, height } = await element.boundingBox();
+      const middle = [{ x: x + width / 2, y: y + height / 2 }];
+      // Sent together, so that a busy machine cannot make two taps of it.
+      await Promise.all([
+        send('touchStart', middle),
+        send('touchEnd', []),
+        send('touchStart', middle),
+        send('touchEnd', []),
+      ]);
+    },
     /** Moves two fingers to `factor` times their distance; under 1 zooms out. */
     pinch(element, factor) {
       const start = 0.4 / Math.max(1, factor);
