@@ -1,17 +1,19 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { PASSWORD } from './warehouse.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
 // Only the given settings reach the command, whatever the shell has set.
-const start = (args, env) =>
-  spawn(process.execPath, [CLI, ...args], { env: { ...env } });
+export const spawnCommand = (args, { env, cli = CLI } = {}) =>
+  spawn(process.execPath, [cli, ...args], { env: { ...env } });
 
-export async function runCommand(args, { env, input } = {}) {
-  const child = start(args, env);
+export async function runCommand(args, { input, ...options } = {}) {
+  const child = spawnCommand(args, options);
   child.stdin.end(input);
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),
@@ -21,12 +23,23 @@ export async function runCommand(args, { env, input } = {}) {
   return { code, stdout, stderr };
 }
 
-// `serve` as a process of its own on a free port. `stop` answers its exit code.
-export async function startServe(t, { dataDir, databaseUrl }, env) {
-  const child = start(['serve', '--port', '0', '--data', dataDir], {
-    DATABASE_URL: databaseUrl,
-    ...env,
+// The command must fail, and give its reason in one line after any progress.
+export async function assertFails(running, reason) {
+  const { code, stderr } = await running;
+  assert.equal(code, 1, stderr);
+  assert.match(stderr, reason);
+  assert.match(stderr, /^(.*%\n)*.*\n$/);
+  assert.ok(!stderr.includes(PASSWORD));
+}
+
+export const startServe = (t, { dataDir, databaseUrl }, env) =>
+  startListening(t, ['serve', '--data', dataDir], {
+    env: { DATABASE_URL: databaseUrl, ...env },
   });
+
+// A server as a process of its own on a free port. `stop` answers its exit code.
+export async function startListening(t, args, options) {
+  const child = spawnCommand([...args, '--port', '0'], options);
   const exited = once(child, 'exit');
   const stop = async (signal = 'SIGTERM') => {
     child.kill(signal);
