@@ -2,7 +2,7 @@ import { readSerial } from '../serials/readSerial.js';
 import { readReceiptNumber } from '../serials/receiptNumber.js';
 import { foldLookalikes, nearEndings, withinOneSlip } from './nearMisses.js';
 
-const MOST_MATCHES = 20;
+export const MOST_MATCHES = 20;
 const MOST_NEAR_CANDIDATES = 100;
 const SHORTEST = { ending: 4, part: 3, near: 8 };
 const LONGEST_PART = 40;

@@ -3,35 +3,68 @@ import { isPostgres } from './dialect.js';
 
 // A shorter text has no trigram to look up.
 const TRIGRAM = 3;
+// Numbers start alike and differ at the end, and each trigram asked for costs a walk through its rows.
+const MOST_TRIGRAMS = 4;
 
-// The condition that `column` holds the text, where % and _ are plain characters.
-const likeAnywhere = (column, text) =>
-  sql`${sql.ref(column)} like '%' || replace(replace(replace(${text}, '!', '!!'), '%', '!%'), '_', '!_') || '%' escape '!'`;
+// The condition that a column holds `text`, as it stands. On SQLite this is twice as fast as LIKE.
+export const holds = (db, column, text) =>
+  isPostgres(db)
+    ? sql`strpos(${sql.ref(column)}, ${text}) > 0`
+    : sql`instr(${sql.ref(column)}, ${text}) > 0`;
+
+// What the index is asked for `text`: its last few trigrams, each quoted against FTS5's query language.
+export function trigramQuery(db, text) {
+  const tail = [...text].slice(-MOST_TRIGRAMS * TRIGRAM);
+  if (isPostgres(db)) {
+    return `%${tail.join('').replace(/[\\%_]/g, '\\$&')}%`;
+  }
+  const trigrams = [];
+  for (let end = tail.length; end > 0; end -= TRIGRAM) {
+    const start = Math.max(0, end - TRIGRAM);
+    trigrams.push(tail.slice(start, start + TRIGRAM).join(''));
+  }
+  return trigrams
+    .map(trigram => `"${trigram.replaceAll('"', '""')}"`)
+    .join(' ');
+}
 
 /*
- * The `seq` of the newest rows whose column holds `text`, by its trigram index. The names are as
- * in the database; `text` and `limit` may be slots of a precompiled query.
+ * The `seq` of the newest rows whose column holds `text`. The names are as in the database, and the
+ * values may be slots of a precompiled query.
  */
-export function newestContaining(db, table, column, text, limit) {
+export function newestContaining(db, table, column, { text, trigrams, limit }) {
+  const source = sql.table(table);
   if (isPostgres(db)) {
-    return sql`(select seq from ${sql.table(table)} where ${likeAnywhere(column, text)}
-      order by seq desc limit ${limit})`;
+    return sql`(select seq from ${source} where ${sql.ref(column)} like ${trigrams}
+      and ${holds(db, column, text)} order by seq desc limit ${limit})`;
   }
-  // Quoted, or FTS5 would read the text as a query. Only its own rowid sorts without reading every match.
-  return sql`(select rowid as seq from ${sql.table(`${table}_trigrams`)}
-    where ${sql.ref(column)} match '"' || replace(${text}, '"', '""') || '"'
-    order by rowid desc limit ${limit})`;
+  // Only the index's own rowid sorts without reading every match.
+  const index = sql.table(`${table}_${column}_trigrams`);
+  return sql`(select seq from ${index} cross join ${source} on seq = ${index}.rowid
+    where ${index} match ${trigrams} and ${holds(db, `${table}.${column}`, text)}
+    order by ${index}.rowid desc limit ${limit})`;
 }
 
 // With more matches than this, a page fills sooner by reading the newest rows.
-export const FEW = 500;
+export const FEW = 1500;
+
+// Every `seq` of a subquery that is limited to FEW, or null if it reached the limit.
+export async function ifFew(db, subquery) {
+  const { rows } =
+    await sql`select count(*) as count, string_agg(cast(seq as text), ',') as seqs
+    from ${subquery} as found`.execute(db);
+  const [{ count, seqs }] = rows;
+  return count < FEW ? JSON.parse(`[${seqs ?? ''}]`) : null;
+}
 
 // The `seq` of every row whose column holds `text`, or null if the index is no help.
 export async function fewContaining(db, table, column, text) {
   if ([...text].length < TRIGRAM) {
     return null;
   }
-  const found = newestContaining(db, table, column, text, FEW);
-  const { rows } = await sql`select seq from ${found} as found`.execute(db);
-  return rows.length < FEW ? rows.map(row => row.seq) : null;
+  const trigrams = trigramQuery(db, text);
+  return ifFew(
+    db,
+    newestContaining(db, table, column, { text, trigrams, limit: FEW }),
+  );
 }

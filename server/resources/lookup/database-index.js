@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { isPostgres } from '../../db/dialect.js';
 import { listed } from '../../db/lists.js';
 import { precompiled } from '../../db/precompiled.js';
-import { newestContaining } from '../../db/trigrams.js';
+import { newestContaining, trigramQuery } from '../../db/trigrams.js';
 import { receiptIdsShowing } from '../attachments/codes.js';
 import { presentReceipt, selectReceipts } from '../receipts/view.js';
 import {
@@ -64,13 +64,11 @@ const selectEnding = trackingsAmong((db, slot) => {
 });
 
 const selectContaining = trackingsAmong((db, slot) =>
-  newestContaining(
-    db,
-    'tracking_serials',
-    'search_text',
-    slot('term'),
-    slot('limit'),
-  ),
+  newestContaining(db, 'tracking_serials', 'search_text', {
+    text: slot('term'),
+    trigrams: slot('trigrams'),
+    limit: slot('limit'),
+  }),
 );
 
 // What `lookUp` in rules/ asks of the database. It spans every agent's records, so it is for staff only.
@@ -105,6 +103,8 @@ export function databaseIndex(db, user) {
         }),
       ),
     trackingsContaining: (term, limit) =>
-      trackings(selectContaining(db, { term, limit })),
+      trackings(
+        selectContaining(db, { term, trigrams: trigramQuery(db, term), limit }),
+      ),
   };
 }

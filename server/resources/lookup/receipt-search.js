@@ -1,31 +1,32 @@
 import { readReceiptSearch } from '../../../rules/lookup/receiptSearch.js';
-import { contains } from '../../db/contains.js';
 import { among } from '../../db/lists.js';
-import { FEW, fewContaining } from '../../db/trigrams.js';
+import { FEW, fewContaining, holds, ifFew } from '../../db/trigrams.js';
 import { isAdmin, selectVisible } from '../../http/scope.js';
 
-const meetsAny = ways => eb =>
+// A shorter text is in so many of the warehouse's numbers that an agent's own receipts are fewer to read.
+const TELLING_LENGTH = 6;
+
+const meetsAny = (db, ways) => eb =>
   eb.or(
     ways.map(({ number, serial, tempCode }) =>
       eb.and(
         [
-          number && contains('receipts.number', number),
-          serial && contains('receipts.searchText', serial),
+          number && holds(db, 'receipts.number', number),
+          serial && holds(db, 'receipts.searchText', serial),
           tempCode && eb('receipts.tempCode', '=', tempCode),
         ].filter(Boolean),
       ),
     ),
   );
 
-async function seqsOf(query) {
-  const rows = await query.select('receipts.seq').limit(FEW).execute();
-  return rows.length < FEW ? rows.map(row => row.seq) : null;
-}
+const fewAmong = (db, receipts) =>
+  ifFew(db, receipts.select('receipts.seq').limit(FEW));
 
-function candidatesFor(db, user, { number, serial, tempCode }) {
+function fewByIndex(db, { number, serial, tempCode }) {
   if (tempCode) {
-    return seqsOf(
-      selectVisible(db, user, 'receipts').where('tempCode', '=', tempCode),
+    return fewAmong(
+      db,
+      db.selectFrom('receipts').where('tempCode', '=', tempCode),
     );
   }
   return serial
@@ -33,25 +34,39 @@ function candidatesFor(db, user, { number, serial, tempCode }) {
     : fewContaining(db, 'receipts', 'number', number);
 }
 
-// The few receipts that can match, or null when there are many. Staff search by trigram; an agent's own
-// receipts are quicker to read through, in an index that holds their numbers.
-async function candidates(db, user, ways) {
-  if (!isAdmin(user)) {
-    return seqsOf(selectVisible(db, user, 'receipts').where(meetsAny(ways)));
+// The receipts that match, or null when there are many.
+async function fewMatches(db, user, ways) {
+  const isTelling = ({ serial, number, tempCode }) =>
+    (serial ?? number ?? tempCode).length >= TELLING_LENGTH;
+  if (!isAdmin(user) && !ways.every(isTelling)) {
+    return fewAmong(
+      db,
+      selectVisible(db, user, 'receipts').where(meetsAny(db, ways)),
+    );
   }
-  const found = await Promise.all(
-    ways.map(way => candidatesFor(db, user, way)),
-  );
-  return found.includes(null) ? null : found.flat();
+  const candidates = [];
+  for (const way of ways) {
+    const seqs = await fewByIndex(db, way);
+    if (!seqs) {
+      return null;
+    }
+    candidates.push(...seqs);
+  }
+  // An index answers for one text, so a search for two is checked here.
+  return ways.some(way => way.number && way.serial)
+    ? fewAmong(
+        db,
+        db
+          .selectFrom('receipts')
+          .where(among(db, 'receipts.seq', candidates, 'bigint'))
+          .where(meetsAny(db, ways)),
+      )
+    : candidates;
 }
 
 // The condition on `receipts` for a search by receipt number, tracking number or both.
 export async function matchingReceipts(db, user, q) {
   const ways = readReceiptSearch(q);
-  const seqs = await candidates(db, user, ways);
-  const conditions = [
-    meetsAny(ways),
-    ...(seqs ? [among(db, 'receipts.seq', seqs, 'bigint')] : []),
-  ];
-  return eb => eb.and(conditions.map(condition => condition(eb)));
+  const seqs = await fewMatches(db, user, ways);
+  return seqs ? among(db, 'receipts.seq', seqs, 'bigint') : meetsAny(db, ways);
 }
