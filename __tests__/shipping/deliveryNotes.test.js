@@ -55,14 +55,14 @@ test("a note takes one agent's receipts, is signed with a photo, then delivered"
   await press('Done');
   await press('Save');
   await press('Sign note');
-  await press('Save');
+  await press('Mark signed');
   await see('A signature is required.');
   await signForm();
   offerPhotos(await samplePhoto());
   await press('Add photo');
   await press('Done');
   await screen.findByLabelText('Photo 1');
-  await press('Save');
+  await press('Mark signed');
 
   await press('Deliver');
   expect(await statusOf(server, second)).toBe('Shipped');
@@ -117,7 +117,7 @@ test('locating, packing, dispatching and delivering all work offline, across a r
   await press('Sign note');
   await press('Delivered', 'radio');
   await signForm();
-  await press('Save');
+  await press('Mark delivered');
   await gone('Sign delivery note');
   await press(named(receipt));
   await see('Shipped · waiting');

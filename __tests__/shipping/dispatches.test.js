@@ -87,6 +87,7 @@ test('a closed dispatch is reopened with a note, edited and unpacked', async () 
   await press('D-container', 'radio');
   await press('Save');
   await press(`Remove ${receipt.number}`);
+  await press('Take out');
   await see('No receipts in it yet');
   await synced();
   expect(screen.getByRole('button', { name: 'Close dispatch' })).toBeDisabled();
@@ -119,4 +120,28 @@ test('dispatching one that a colleague reopened waits in review, then goes', asy
   await press('Reapply');
   await synced();
   expect(await statusOf(server, receipt)).toBe('Shipped');
+});
+
+test('a receipt corrected offline leaves its dispatch at once, and does not ship', async () => {
+  const [lost, kept] = [await located(), await located()];
+  await openDispatchOf([lost, kept]);
+  await see('25 lb');
+  await setConnected(false);
+  await press(new RegExp(`^${lost.number}`));
+  await press('Correct status');
+  await press('Missing', 'radio');
+  await fill({ Note: 'Not on the pallet' });
+  await press('Mark missing');
+  await gone('Mark missing');
+  await press('Back');
+
+  await press('Close dispatch');
+  expect(screen.queryByText(lost.number)).toBeNull();
+  await press('Dispatch');
+  await press('Dispatch now');
+  await see('Shipped · waiting');
+  await setConnected(true);
+  await synced();
+  expect(await statusOf(server, lost)).toBe('Missing');
+  expect(await statusOf(server, kept)).toBe('Shipped');
 });

@@ -30,7 +30,7 @@ test('the form names what is missing, and a new instruction starts from the last
   await see('Choose the destination country.');
 
   await fillForm();
-  await fill({ 'Insurance value ($)': '1.250,50' });
+  await fill({ 'Insurance value': '1.250,50' });
   await press('Send instruction');
   await see('Lima, Peru');
   await see('$1,250.50');

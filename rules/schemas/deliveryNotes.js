@@ -26,6 +26,7 @@ export const newNoteSchema = noteEditSchema.shape({ id: recordId() });
 
 export const noteStepSchema = object({
   fromStatus: choice(NOTE_STATUSES),
+  fromReceiptIds: array(recordId()).max(MAX_NOTE_RECEIPTS).nullable(),
   movementId: recordId(),
   signer: text(),
   emailAgent: flag().nullable(),

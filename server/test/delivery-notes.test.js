@@ -89,12 +89,14 @@ test("a note covers one agent's shipped receipts", async t => {
   assert.deepEqual(twice.receiptIds, [foreign.id]);
 });
 
-test('a draft can be edited, and a signed note cannot', async t => {
+test('a draft can be edited, but not behind its signer or after signing', async t => {
   const { admin, note, receipts, step } = await draftedNote(t);
   const edit = some => admin.patch(`/delivery-notes/${note.id}`, idsOf(some));
   assert.deepEqual((await ok(edit([receipts[1]]))).receiptIds, [
     receipts[1].id,
   ]);
+  const unaware = { ...(await sign(admin)), fromReceiptIds: note.receiptIds };
+  await refused(step('sign', unaware), 409);
   await ok(step('sign', await sign(admin)));
   const { current } = await refused(edit(receipts), 409);
   assert.equal(current.status, 'Signed');

@@ -89,7 +89,11 @@ export function advanceNote(note, status, handOver) {
     requests: [
       {
         url: paths.deliveryNotes(note.id, delivers ? 'deliver' : 'sign'),
-        data: { ...handOver, fromStatus: note.status },
+        data: {
+          ...handOver,
+          fromStatus: note.status,
+          fromReceiptIds: receiptIds,
+        },
       },
     ],
     effects: [

@@ -1,4 +1,6 @@
-import { changed, created } from '../store/queue/effects';
+import { useMemo } from 'react';
+import { changed, created, withEffects } from '../store/queue/effects';
+import { useEffectsSince } from '../store/queue/hooks';
 import { paths } from './paths';
 import { useRecord } from './queries';
 import { receiptName, statusEffect } from './receipts';
@@ -15,13 +17,26 @@ export const useDispatches = status =>
     lastStatus: 'Dispatched',
   });
 
-export const useDispatch = id =>
-  useRecord({
-    type: 'dispatch',
-    id,
-    url: paths.dispatches(id),
-    empty: NO_LISTS,
-  });
+/** A queued correction takes a receipt out with no effect on its dispatch. */
+function withReceiptEffects(dispatch, effects) {
+  const receipts = dispatch.receipts
+    .map(receipt => withEffects(receipt, effects.get(receipt.id)))
+    .filter(({ dispatchId }) => dispatchId === dispatch.id);
+  const hasAll = dispatch.receipts.length >= dispatch.receiptCount;
+  const receiptCount = hasAll ? receipts.length : dispatch.receiptCount;
+  return { ...dispatch, receipts, receiptCount };
+}
+
+export function useDispatch(id) {
+  const url = paths.dispatches(id);
+  const query = useRecord({ type: 'dispatch', id, url, empty: NO_LISTS });
+  const effects = useEffectsSince(query.dataUpdatedAt, 'receipt');
+  const data = useMemo(
+    () => query.data && withReceiptEffects(query.data, effects),
+    [query.data, effects],
+  );
+  return { ...query, data };
+}
 
 /** A dispatch made offline has no number until the server gives it one. */
 export const dispatchName = ({ number }) => number ?? 'New dispatch';

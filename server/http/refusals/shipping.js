@@ -59,6 +59,12 @@ export const notInDispatch = (current, dispatch) =>
 export const noteStepNotAllowed = ({ number, status }) =>
   new Refusal(422, 'step_not_allowed', `${number} is already ${said(status)}.`);
 
+export const noteEdited = current =>
+  changedMeanwhile(
+    `The receipts on ${current.number} have changed. Review it before you go on.`,
+    current,
+  );
+
 export const noteEmpty = ({ number }) =>
   new Refusal(
     422,

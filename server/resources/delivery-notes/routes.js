@@ -38,7 +38,7 @@ export default resource('Delivery notes', {
     access: 'admin',
     summary: 'Sign a Draft',
     description:
-      'Upload the signature for a new movement id first, then send that movementId and the signer.',
+      'Upload the signature for a new movement id first, then send that movementId and the signer. With fromReceiptIds, a draft that was edited meanwhile answers 409.',
     input: noteStepSchema,
     run: signNote,
   },

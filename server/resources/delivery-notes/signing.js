@@ -2,6 +2,7 @@ import { among } from '../../db/lists.js';
 import { statusChanged } from '../../http/refusals/receipts.js';
 import {
   coveredReceiptChanged,
+  noteEdited,
   noteEmpty,
   noteStepNotAllowed,
   signedElsewhere,
@@ -27,10 +28,17 @@ export async function refuseSignedElsewhere(trx, receiptIds) {
   }
 }
 
-async function lockForStep(trx, user, { id, fromStatus }, allowedStatuses) {
+const sorted = ids => ids.toSorted().join();
+
+async function lockForStep(trx, user, input, allowedStatuses) {
+  const { id, fromStatus, fromReceiptIds } = input;
   const note = await lockNote(trx, id);
   if (fromStatus && fromStatus !== note.status) {
     throw statusChanged(await getNote(trx, user, note));
+  }
+  // Nobody is held to have signed for receipts that they were not shown.
+  if (fromReceiptIds && sorted(fromReceiptIds) !== sorted(note.receiptIds)) {
+    throw noteEdited(await getNote(trx, user, note));
   }
   if (!allowedStatuses.includes(note.status)) {
     throw noteStepNotAllowed(note);

@@ -76,7 +76,8 @@ export default function InstructionForm({ title, receipt }) {
         />
         <Field
           name="insuranceValue"
-          label="Insurance value ($)"
+          label="Insurance value"
+          hint="In US dollars."
           keypad="decimal"
           optional
         />

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
 import {
   Button,
   ButtonRow,
@@ -34,7 +35,13 @@ export default function DeliverNoteDialog({ note, onDeliver, onClose }) {
           { label: 'Signed by', value: note.signerName },
         ]}
       />
-      <Toggle label="Email agent" value={emailAgent} onChange={setEmailAgent} />
+      {note.agentId !== UNKNOWN_AGENT.id && (
+        <Toggle
+          label="Email agent"
+          value={emailAgent}
+          onChange={setEmailAgent}
+        />
+      )}
     </Dialog>
   );
 }

@@ -16,7 +16,7 @@ export default function NoteCard({ note, facts = [], onPress }) {
           { label: 'Created', value: day(note.createdAt) },
           { label: 'Receipts', value: note.receiptIds.length },
           ...facts,
-          { label: 'Signed by', value: note.signerName },
+          { label: 'Signed by', value: note.signerName, wide: true },
         ]}
       />
     </Card>

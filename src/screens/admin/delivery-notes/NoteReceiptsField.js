@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button, Labelled, Rows } from '../../../components';
+import { Button, Card, Notice, Rows } from '../../../components';
+import { joined } from '../../../utils/format';
 import LoadRow from '../dispatch/LoadRow';
 import { toggled } from '../dispatch/toggled';
 import ReceiptPicker from '../handover/ReceiptPicker';
@@ -12,21 +13,32 @@ const NONE_SHIPPED = {
 };
 
 /** Its value is the receipts themselves. The first one settles the agent. */
-export default function NoteReceiptsField({ label, value, onChange, error }) {
+export default function NoteReceiptsField({ value, onChange, error }) {
   const [picking, setPicking] = useState(false);
+  const agent = value[0]?.agent;
   const toggle = receipt => onChange(toggled(value, receipt));
 
   return (
-    <Labelled label={label} error={error}>
-      <Rows>
-        {value.map(receipt => (
-          <LoadRow
-            key={receipt.id}
-            receipt={receipt}
-            onRemove={() => toggle(receipt)}
-          />
-        ))}
-      </Rows>
+    <Card
+      title="Receipts"
+      detail={
+        agent
+          ? joined(agent.code, agent.name)
+          : "A note covers one agent's shipped receipts."
+      }
+    >
+      {value.length > 0 && (
+        <Rows>
+          {value.map(receipt => (
+            <LoadRow
+              key={receipt.id}
+              receipt={receipt}
+              onRemove={() => toggle(receipt)}
+            />
+          ))}
+        </Rows>
+      )}
+      {!!error && <Notice tone="bad" message={error} />}
       <Button
         kind="outline"
         icon={Plus}
@@ -45,6 +57,6 @@ export default function NoteReceiptsField({ label, value, onChange, error }) {
           onClose={() => setPicking(false)}
         />
       )}
-    </Labelled>
+    </Card>
   );
 }

@@ -1,10 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
+import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
 import { photoWrites } from '../../../api/attachments';
 import {
   advanceNote,
   noteName,
   useDeliveryNote,
 } from '../../../api/deliveryNotes';
+import { receiptName } from '../../../api/receipts';
 import { Choice, Field, FormPage } from '../../../components';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import {
@@ -46,18 +49,32 @@ export default function SignDeliveryNote({ route, navigation }) {
       ),
     onSaved: () => navigation.goBack(),
   });
+  const status = useWatch({ control: saving.form.control, name: 'status' });
 
   return (
     <FormPage
       title="Sign delivery note"
       query={query}
+      submitLabel={`Mark ${status.toLowerCase()}`}
       submitDisabled={!query.data}
       {...saving}
     >
       {note => (
         <>
-          <NoteCard note={note} />
-          <HandOverFields photosLabel="Photos of the signed note">
+          <NoteCard
+            note={note}
+            facts={[
+              {
+                label: 'Signing for',
+                value: note.receipts.map(receiptName).join(', '),
+                wide: true,
+              },
+            ]}
+          />
+          <HandOverFields
+            photosLabel="Photos of the signed note"
+            withEmail={note.agentId !== UNKNOWN_AGENT.id}
+          >
             <Field
               name="status"
               label="Status"

@@ -19,8 +19,8 @@ export default function DispatchCard({ dispatch, facts = [], onPress }) {
             label: dispatchedAt ? 'Dispatched' : 'Opened',
             value: day(dispatchedAt ?? createdAt),
           },
-          { label: 'Packing', value: inWords(dispatch.packingForm) },
           { label: 'Receipts', value: dispatch.receiptCount },
+          { label: 'Packing', value: inWords(dispatch.packingForm) },
           ...facts,
         ]}
       />

@@ -6,7 +6,14 @@ import {
   useDispatch,
 } from '../../../api/dispatches';
 import { receiptName } from '../../../api/receipts';
-import { Card, List, Page, Rows, SectionTitle } from '../../../components';
+import {
+  Card,
+  confirm,
+  List,
+  Page,
+  Rows,
+  SectionTitle,
+} from '../../../components';
 import History from '../../shared/receipts/History';
 import { useWrite } from '../../shared/saving/useWrite';
 import DispatchCard from './DispatchCard';
@@ -38,11 +45,19 @@ export default function DispatchDetail({ route, navigation }) {
   const isOpen = query.data?.status === 'Open';
   const canChange = isOpen || query.data?.status === 'Closed';
   const edit = () => navigation.navigate('EditDispatch', { id });
-  const takeOut = receipt =>
-    write(
-      [unpackReceipt(query.data, receipt)],
-      `${receiptName(receipt)} taken out`,
-    );
+
+  async function takeOut(receipt) {
+    const name = receiptName(receipt);
+    const sure = await confirm({
+      title: `Take ${name} out?`,
+      message: 'It becomes located again. Put it back on its shelf.',
+      facts: [{ label: 'Shelf', value: receipt.location, large: true }],
+      confirmLabel: 'Take out',
+    });
+    if (sure) {
+      await write([unpackReceipt(query.data, receipt)], `${name} taken out`);
+    }
+  }
 
   return (
     <Page
@@ -62,7 +77,7 @@ export default function DispatchDetail({ route, navigation }) {
                 facts={totalsOf(dispatch.receipts, dispatch.receiptCount)}
               />
               {isOpen && <Packing dispatch={dispatch} />}
-              <History movements={dispatch.movements} />
+              <History title="Reopenings" movements={dispatch.movements} />
               {dispatch.receipts.length > 0 && (
                 <SectionTitle title="Receipts" />
               )}

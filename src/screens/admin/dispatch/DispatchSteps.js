@@ -40,7 +40,7 @@ export default function DispatchSteps({ dispatch }) {
     <Button label="Close dispatch" onPress={close} {...mainStep} />
   ) : (
     <ButtonRow>
-      <Button kind="outline" label="Reopen" onPress={reopen} />
+      <Button kind="outline" label="Reopen" disabled={busy} onPress={reopen} />
       <Button label="Dispatch" onPress={send} {...mainStep} />
     </ButtonRow>
   );

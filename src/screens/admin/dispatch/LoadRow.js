@@ -5,7 +5,7 @@ import { joined, plural, pounds } from '../../../utils/format';
 
 /** A receipt as one line of a dispatch or a delivery note. */
 export default function LoadRow({ receipt, onOpen, onRemove }) {
-  const { agent, pieces, weightLb, waiting } = receipt;
+  const { agent, pieces, weightLb, status, waiting } = receipt;
   const name = receiptName(receipt);
   return (
     <Row
@@ -15,7 +15,7 @@ export default function LoadRow({ receipt, onOpen, onRemove }) {
         pieces && plural(pieces, 'piece'),
         pounds(weightLb),
       )}
-      right={waiting && <StatusDot label="Waiting" tone="waiting" />}
+      right={waiting && <StatusDot status={status} waiting />}
       onPress={onOpen}
       chevron={!onRemove}
       action={

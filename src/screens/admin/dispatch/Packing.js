@@ -55,7 +55,7 @@ export default function Packing({ dispatch }) {
       </ButtonRow>
       {scanning && (
         <ScanSheet
-          title="Add receipts"
+          title="Pack"
           hint="Point at the receipt label or the carrier label"
           doneLabel="Done"
           onScan={onScan}

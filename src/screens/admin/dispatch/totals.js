@@ -10,8 +10,8 @@ export function totalsOf(receipts, count) {
   }
   const allMeasured = receipts.every(receipt => receipt.volumeCuFt != null);
   return [
-    { label: 'Pieces', value: sum(receipts, 'pieces') },
     { label: 'Weight', value: pounds(sum(receipts, 'weightLb')) },
+    { label: 'Pieces', value: sum(receipts, 'pieces') },
     allMeasured && {
       label: 'Volume',
       value: cubicFeet(sum(receipts, 'volumeCuFt')),
