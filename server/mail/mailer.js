@@ -9,6 +9,12 @@ const TIMEOUTS_MS = {
   socketTimeout: 20_000,
 };
 
+// Staff read this on the movement.
+const reasonFor = ({ response, message, code }) =>
+  response
+    ? `The mail server refused it: ${response}`
+    : `It did not reach the mail server: ${message || code}`;
+
 // Answers `sendMail(to, letter)`; layout.js says what a letter holds.
 export function createMailer({ smtpUrl, mailFrom }) {
   const transport =
@@ -17,6 +23,10 @@ export function createMailer({ smtpUrl, mailFrom }) {
     if (!transport) {
       throw new FinalFailure('No SMTP server is configured. Set SMTP_URL.');
     }
-    await transport.sendMail({ from: mailFrom, to, ...layOut(letter) });
+    await transport
+      .sendMail({ from: mailFrom, to, ...layOut(letter) })
+      .catch(error => {
+        throw new Error(reasonFor(error), { cause: error });
+      });
   };
 }
