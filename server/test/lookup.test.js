@@ -171,12 +171,12 @@ test('a search with very many matches counts them all', async t => {
   const agent = await addAgent();
   await db.transaction().execute(async trx => {
     for (let count = 0; count <= FEW; count += 1) {
-      await plantReceipt(trx, { agentId: agent.id });
+      await plantReceipt(trx, { agentId: agent.id, searchText: UPS });
     }
   });
   for (const caller of [agent, admin]) {
     const { counts } = await ok(
-      caller.get('/receipts', { tab: 'shipped', q: 'WR1' }),
+      caller.get('/receipts', { tab: 'shipped', q: UPS }),
     );
     assert.deepEqual(counts, { pending: FEW + 1, shipped: 0 });
   }
