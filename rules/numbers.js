@@ -23,7 +23,7 @@ export function readNumber(typed) {
   if (AMBIGUOUS.test(text)) {
     const [whole, rest] = text.split(/[.,]/);
     return {
-      problem: `"${text}" can be read two ways. Write ${whole}${rest}, or ${whole}.${rest}0 for the decimal.`,
+      problem: `"${text}" can be read two ways. Write ${whole}${rest}, or ${numberAsTyped(Number(`${whole}.${rest}`))} for the decimal.`,
     };
   }
   const spelling = SPELLINGS.find(({ shape }) => shape.test(text));

@@ -70,8 +70,17 @@ const amounts = (total, paid) => ({
   status: standingStatus({ total, paid }),
 });
 
+/** A draft can outlive its agent's place in the directory. */
+function billedAgent(id) {
+  const agent = agentSummary(id);
+  if (!agent) {
+    throw new Error('Choose the agent again.');
+  }
+  return agent;
+}
+
 export function createInvoice(details) {
-  const agent = agentSummary(details.agentId);
+  const agent = billedAgent(details.agentId);
   return {
     title: `New invoice for ${agent.code}`,
     requests: [{ url: paths.invoices(), data: details }],
@@ -89,7 +98,7 @@ export function editInvoice(invoice, changes) {
   const { agentId, lines } = changes;
   const set = {
     ...changes,
-    ...(agentId && { agent: agentSummary(agentId) }),
+    ...(agentId && { agent: billedAgent(agentId) }),
     ...(lines && amounts(totalOf(lines), invoice.paid)),
   };
   return {

@@ -13,11 +13,14 @@ export default function FilterField({
   ...picker
 }) {
   const items = [EVERYTHING, ...(query.data?.items ?? [])];
+  // The way back to everything stays open even when the choices did not load.
+  const data = query.data || value ? { items } : undefined;
   return (
     <PickerField
       value={value}
+      placeholder={all}
       onChange={picked => onChange(picked || undefined)}
-      query={{ ...query, data: { items } }}
+      query={{ ...query, data }}
       toOption={item =>
         item === EVERYTHING ? { value: '', label: all } : toOption(item)
       }

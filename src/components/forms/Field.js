@@ -5,11 +5,17 @@ import TextField from '../fields/TextField';
 import { Reveal } from '../page/Scroller';
 
 // Binds any control that takes `value`, `onChange` and `error` to the form.
-export default function Field({ name, as: Control = TextField, ...props }) {
+// `affects` names another value whose error this one's change can mend.
+export default function Field({
+  name,
+  affects,
+  as: Control = TextField,
+  ...props
+}) {
   const {
     field: { ref: register, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ name });
+  } = useController({ name, rules: { deps: affects } });
   const reveal = use(Reveal);
   const frame = useRef(null);
   const input = useRef(null);

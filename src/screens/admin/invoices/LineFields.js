@@ -31,11 +31,17 @@ export default function LineFields({ position, onRemove }) {
     >
       <Field name={`${name}.description`} label="Description" />
       <FieldRow>
-        <Field name={`${name}.qty`} label="Quantity" keypad="decimal" />
+        <Field
+          name={`${name}.qty`}
+          label="Quantity"
+          keypad="decimal"
+          affects="lines"
+        />
         <Field
           name={`${name}.unitPrice`}
           label="Unit price ($)"
           keypad="decimal"
+          affects="lines"
         />
       </FieldRow>
     </Card>

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { isReversed } from '../../../../rules/invoices';
 import { reversePayment } from '../../../api/invoices';
 import { Button, confirm } from '../../../components';
 import { space } from '../../../theme';
@@ -26,15 +27,17 @@ export default function ReverseButton({ invoice, payment }) {
     }
   }
 
-  return (
-    <Button
-      kind="text"
-      tone="link"
-      label="Reverse"
-      busy={busy}
-      style={styles.tucked}
-      onPress={askToReverse}
-    />
+  // Hidden from within, since the write's verdict comes to this component.
+  return isReversed(payment, invoice.payments) ? null : (
+    <View style={styles.tucked}>
+      <Button
+        kind="text"
+        tone="link"
+        label="Reverse"
+        busy={busy}
+        onPress={askToReverse}
+      />
+    </View>
   );
 }
 

@@ -30,7 +30,8 @@ export default function VoidButton({ invoice }) {
     }
   }
 
-  return (
+  // Hidden from within, since the write's verdict comes to this component.
+  return invoice.status === 'Void' ? null : (
     <Button
       kind="text"
       tone="bad"

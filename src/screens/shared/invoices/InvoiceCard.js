@@ -9,18 +9,18 @@ export default function InvoiceCard({ invoice, onPress }) {
   const { agent, date, total, paid, status, waiting } = invoice;
   const isAdmin = useIsAdmin();
   const full = !onPress;
+  const whose = isAdmin && joined(agent.code, agent.name);
 
   return (
     <Card
       title={invoiceName(invoice)}
-      detail={isAdmin && joined(agent.code, agent.name)}
+      detail={joined(!full && day(date), whose)}
       right={<StatusDot status={status} waiting={waiting} />}
       onPress={onPress}
     >
       <Facts
-        columns={full ? 2 : 3}
         facts={[
-          { label: 'Date', value: day(date) },
+          full && { label: 'Date', value: day(date) },
           { label: 'Total', value: dollars(total) },
           full && { label: 'Paid', value: dollars(paid) },
           { label: 'Open amount', value: dollars(openAmount(invoice)) },

@@ -14,7 +14,7 @@ export default function InvoiceDetail({ navigation, route }) {
   const query = useInvoice(id);
   const isAdmin = useIsAdmin();
   const { status, lines } = query.data ?? {};
-  const changeable = isAdmin && status !== 'Void';
+  const editable = isAdmin && status !== 'Void' && Boolean(lines);
   const payable = isAdmin && status === 'Open';
   const opening = screen => () => navigation.navigate(screen, { id });
 
@@ -23,8 +23,7 @@ export default function InvoiceDetail({ navigation, route }) {
       title={query.data ? invoiceName(query.data) : 'Invoice'}
       query={query}
       action={
-        changeable &&
-        lines && {
+        editable && {
           icon: Pencil,
           label: 'Edit',
           onPress: opening('EditInvoice'),
@@ -49,7 +48,7 @@ export default function InvoiceDetail({ navigation, route }) {
           {lines && <InvoiceLines lines={lines} />}
           <Payments invoice={invoice} />
           <Documents parentType="invoice" parent={invoice} />
-          {changeable && <VoidButton invoice={invoice} />}
+          {isAdmin && <VoidButton invoice={invoice} />}
         </>
       )}
     </Page>

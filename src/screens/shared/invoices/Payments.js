@@ -24,7 +24,7 @@ export default function Payments({ invoice }) {
         detail={joined(day(date), reversed && 'reversed', waiting && 'waiting')}
         amount={amount}
       >
-        {isAdmin && !reversesId && !reversed && (
+        {isAdmin && !reversesId && (
           <ReverseButton invoice={invoice} payment={payment} />
         )}
       </AmountRow>
