@@ -15,7 +15,7 @@ function explain(error) {
 const makeFolder = path =>
   disk.mkdir(path, { recursive: true, mode: 0o700 }).catch(explain);
 
-async function flushFolder(path) {
+export async function flushFolder(path) {
   // Windows cannot flush a folder, and journals its entries by itself.
   if (process.platform !== 'win32') {
     const folder = await disk.open(path, 'r');

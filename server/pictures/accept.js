@@ -16,10 +16,11 @@ import { hasStrokes } from './strokes.js';
 
 const THUMBNAIL_PX = 320;
 
+// Optimised coding holds the whole picture, which costs about 70 MB in a burst.
+const ENCODING = { quality: JPEG_QUALITY, optimiseCoding: false };
+
 const compressed = (bytes, longSide) =>
-  decode(() =>
-    fitted(bytes, longSide).jpeg({ quality: JPEG_QUALITY }).toBuffer(),
-  );
+  decode(() => fitted(bytes, longSide).jpeg(ENCODING).toBuffer());
 
 const withThumbnail = async file => ({
   file,

@@ -1,9 +1,9 @@
-import { join } from 'node:path';
+import { picturesIn } from '../../data-folder.js';
 import { openFileStore } from '../../files/store.js';
 
 /** The pictures of a server's warehouse, in `files/` under its data folder. */
 export const filesOf = ({ db, settings }) =>
-  openFileStore(join(settings.dataDir, 'files'), fileKey =>
+  openFileStore(picturesIn(settings.dataDir), fileKey =>
     db
       .selectFrom('attachments')
       .select('id')

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { now } from '../../clock.js';
+import { picturesIn } from '../../data-folder.js';
 import { insertRecord } from '../../db/records.js';
 
 /** A plain picture as a sharp pipeline, to finish with `.jpeg()` or `.png()`. */
@@ -53,7 +53,7 @@ export async function storedFiles({ dataDir }) {
   return entries
     .filter(
       entry =>
-        entry.isFile() && entry.parentPath.startsWith(join(dataDir, 'files')),
+        entry.isFile() && entry.parentPath.startsWith(picturesIn(dataDir)),
     )
     .map(entry => entry.name);
 }
