@@ -51,3 +51,6 @@ export function statusAfterReassigning({ status, receivedAt }) {
   }
   return status === 'Packed' ? 'Located' : status;
 }
+
+/** The same inside a sentence: "instruction given". */
+export const said = value => inWords(value).toLowerCase();

@@ -4,11 +4,9 @@ import {
 } from '../../../rules/schemas/handOver.js';
 import { SHELF_NEEDED } from '../../../rules/schemas/receiptForms.js';
 import { ALL_SIDES_OR_NONE } from '../../../rules/schemas/receipts.js';
-import { inWords } from '../../../rules/statuses.js';
+import { said } from '../../../rules/statuses.js';
 import { changedMeanwhile } from './general.js';
 import { fieldRefusal, Refusal } from './refusal.js';
-
-const said = status => inWords(status).toLowerCase();
 
 export const statusChanged = current =>
   changedMeanwhile(

@@ -1,9 +1,7 @@
 import { MAX_DISPATCH_RECEIPTS } from '../../../rules/shipping.js';
-import { inWords } from '../../../rules/statuses.js';
+import { said } from '../../../rules/statuses.js';
 import { changedMeanwhile } from './general.js';
 import { fieldRefusal, Refusal } from './refusal.js';
-
-const said = status => inWords(status).toLowerCase();
 
 export const instructionNotAllowed = ({ number, status }) =>
   new Refusal(
