@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { addAdmin } from './commands/add-admin.js';
+import { backup } from './commands/backup.js';
 import { demo } from './commands/demo.js';
+import { restore } from './commands/restore.js';
 import { serve } from './commands/serve.js';
 import { Refusal } from './http/refusals/refusal.js';
 import { OperatorError } from './operator-error.js';
@@ -14,6 +16,8 @@ program
   .addCommand(serve)
   .addCommand(demo)
   .addCommand(addAdmin)
+  .addCommand(backup)
+  .addCommand(restore)
   .addHelpText(
     'after',
     '\nSettings, from the environment: DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL, TRUST_PROXY, RATE_LIMIT',
