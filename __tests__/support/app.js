@@ -64,8 +64,9 @@ export async function fill(fields) {
 
 export const see = async text => (await screen.findAllByText(text))[0];
 
+// By count: Jest takes seconds to print an element for each failed try.
 export const gone = text =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 export const synced = () =>
   waitFor(() => expect(useQueue.getState().actions).toEqual([]));
