@@ -89,7 +89,6 @@ test("a colleague's change is reviewed, then overridden or left", async t => {
   await tap(phone, '2 waiting to sync, 2 to review');
   await see(phone, 'Shipped → Delivered');
   await see(phone, 'Never left');
-  await phone.screenshot('sync-review');
 
   await tap(phone, 'Discard');
   await see(phone, 'This also deletes the signature');

@@ -24,6 +24,7 @@ import {
   register,
   reread,
   signAsDriver,
+  signOnPad,
   startReceipt,
   startShift,
 } from './support/dock';
@@ -153,12 +154,13 @@ test('trying again after a refused hand-over makes no second receipt', async () 
   expect(kindsOf(receipts[0].movements[0])).toEqual(['photo', 'signature']);
 });
 
-test('offline, a receipt has a temporary code and its work goes in order', async () => {
+test('offline, a box goes from its scan to its delivery under a temporary code', async () => {
   await startShift(server);
   await startReceipt(agent);
   await setConnected(false);
   await scanBox('TBA301234567890');
   await signAsDriver();
+  await addPhoto();
   await press('Receive');
   const code = (await see(/^NEW-[A-Z\d]{4}$/)).props.children;
   await see('Received · waiting');
@@ -172,6 +174,26 @@ test('offline, a receipt has a temporary code and its work goes in order', async
   await openApp();
   await see('B-12');
 
+  await press('Dispatch');
+  await press('New dispatch');
+  await press('Pallet', 'radio');
+  await fill({ Destination: 'Lima' });
+  await press('Create dispatch');
+  await press('Choose');
+  await press(new RegExp(code), 'checkbox');
+  await press('Done');
+  await press('Close dispatch');
+  await press('Dispatch');
+  await press('Dispatch now');
+  await see('Shipped · waiting');
+
+  await press(new RegExp(`^${code}`));
+  await press('Deliver');
+  await fill({ "Recipient's name": 'Sample Recipient' });
+  await signOnPad();
+  await press('Mark delivered');
+  await see('Delivered · waiting');
+
   await setConnected(true);
   await synced();
   await gone(/· waiting/);
@@ -181,6 +203,14 @@ test('offline, a receipt has a temporary code and its work goes in order', async
     tempCode: code,
     location: 'B-12',
     trackings: [{ serial: 'TBA301234567890' }],
-    movements: [{ toStatus: 'Located' }, { toStatus: 'Received' }],
   });
+  expect(
+    receipt.movements.map(step => [step.toStatus, ...kindsOf(step)]),
+  ).toEqual([
+    ['Delivered', 'signature'],
+    ['Shipped'],
+    ['Packed'],
+    ['Located'],
+    ['Received', 'photo', 'signature'],
+  ]);
 });

@@ -81,8 +81,9 @@ export default function SignatureSheet({ onSigned, onClose }) {
 const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.md },
   pad: {
-    flex: 1,
-    maxHeight: 320,
+    width: '100%',
+    aspectRatio: 3 / 2,
+    flexShrink: 1,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,

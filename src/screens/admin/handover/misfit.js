@@ -14,7 +14,7 @@ export function misfit(scan, { receipt, miss }, { statuses, agentId }) {
     return {
       tone: 'waiting',
       title: `${name} is ${said(receipt.status)}`,
-      message: `This takes receipts that are ${statuses.map(said).join(' or ')}.`,
+      message: `Only receipts that are ${statuses.map(said).join(' or ')} belong here.`,
     };
   }
   if (agentId && receipt.agentId !== agentId) {

@@ -1,9 +1,9 @@
 import { Card, Rows } from '../../../components';
 import MovementRow from './MovementRow';
 
-export default function History({ movements }) {
+export default function History({ title = 'History', movements }) {
   return movements?.length ? (
-    <Card title="History">
+    <Card title={title}>
       <Rows>
         {movements.map(movement => (
           <MovementRow key={movement.id} movement={movement} />

@@ -3,7 +3,7 @@ import { Card, Facts, StatusDot, Text } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import { day, joined, pounds } from '../../../utils/format';
 
-export default function ReceiptCard({ receipt, onPress, children }) {
+export default function ReceiptCard({ receipt, onPress }) {
   const { agent, location, receivedAt, createdAt } = receipt;
   const isAdmin = useIsAdmin();
   const whose = joined(
@@ -35,7 +35,6 @@ export default function ReceiptCard({ receipt, onPress, children }) {
           { label: 'Weight', value: pounds(receipt.weightLb) },
         ]}
       />
-      {children}
     </Card>
   );
 }

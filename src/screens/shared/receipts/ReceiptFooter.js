@@ -13,6 +13,7 @@ function adminStep({ status, dispatchId }) {
     Missing: LOCATE,
     Located: {
       label: 'Dispatch',
+      move: 'popTo',
       screen: 'Tabs',
       params: { screen: 'Dispatch' },
     },
@@ -35,9 +36,10 @@ export default function ReceiptFooter({ receipt }) {
   const navigation = useNavigation();
   const step = (useIsAdmin() ? adminStep : agentStep)(receipt);
   const takeStep = () =>
-    navigation.navigate(step.screen, step.params ?? { receiptId: receipt.id }, {
-      pop: true,
-    });
+    navigation[step.move ?? 'push'](
+      step.screen,
+      step.params ?? { receiptId: receipt.id },
+    );
 
   return (
     <ButtonRow>
