@@ -7,6 +7,7 @@ import { ok, PASSWORD } from '../server/test/support/warehouse.js';
 import { preparePreview } from './support/preview.js';
 import {
   addHandOverPhoto,
+  button,
   fill,
   gone,
   openTab,
@@ -66,7 +67,8 @@ async function locateAndOpenPallet(phone) {
 
 async function closeAndDispatch(phone) {
   await tap(phone, 'Close dispatch');
-  await see(phone, 'Dispatch closed');
+  // A trial tap waits until the server has answered and the buttons are free.
+  await button(phone, 'Reopen').tap({ trial: true });
   await tap(phone, 'Dispatch');
   await see(phone, 'Dispatch DSP1001?');
   await tap(phone, 'Dispatch now');
@@ -134,7 +136,7 @@ test("a box's whole life, from its scan to a signed delivery note", async t => {
   );
   await tap(staff, 'Email agent', 'switch');
   await tap(staff, 'Mark delivered');
-  await see(staff, 'Note delivered');
+  await gone(staff, 'Sign delivery note');
   await see(staff, '1 of 10');
 
   await customer.page.reload();
