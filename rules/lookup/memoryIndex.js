@@ -84,10 +84,27 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
     return newest(found, limit);
   }
 
-  function receiptsWhere(test) {
+  function receiptsNumbered(number) {
     const found = [];
-    receipts.forEach(receipt => test(receipt) && found.push(receipt));
+    receipts.forEach(receipt => {
+      if (receipt.number === number || receipt.tempCode === number) {
+        found.push(receipt);
+      }
+    });
     return found;
+  }
+
+  // The lowest numbers, without sorting the thousands that start with WR1.
+  function receiptsStarting(start, limit) {
+    const lowest = [];
+    receipts.forEach(receipt => {
+      const { number } = receipt;
+      if (number?.startsWith(start) && !(lowest[limit - 1]?.number < number)) {
+        lowest.push(receipt);
+        lowest.sort((a, b) => (a.number < b.number ? -1 : 1)).splice(limit);
+      }
+    });
+    return lowest;
   }
 
   return {
@@ -98,14 +115,8 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
     tracking: id => trackings.get(id)?.record,
     receipt: id => receipts.get(id),
 
-    receiptsNumbered: number =>
-      receiptsWhere(
-        receipt => receipt.number === number || receipt.tempCode === number,
-      ),
-    receiptsStarting: (start, limit) =>
-      receiptsWhere(receipt => receipt.number?.startsWith(start))
-        .sort((a, b) => (a.number < b.number ? -1 : 1))
-        .slice(0, limit),
+    receiptsNumbered,
+    receiptsStarting,
     // Only the server has examined the pictures.
     receiptsPicturing: () => [],
     trackingsWithKey: key => newest(byKey.get(key) ?? []),

@@ -18,6 +18,7 @@ const TRACKING_PARAMETER = /TRACK|TRK|LABEL|AWB|NUM|PIECE|^IDC?$/;
 const CAPTION =
   /\b(?:TRACKING|TRACK|TRK|WAYBILL|AWB|NUMBER|UPS|USPS|FEDEX|DHL|AMAZON)\b(?:\W{1,3}(?:NO|NUM|ID|IS|CODE)\b)*/;
 const MOST_GROUPS = 12;
+const MOST_CANDIDATES = 60;
 
 // Upper case, without what nobody can see or what a scanner puts in front.
 export const plainText = text =>
@@ -78,7 +79,7 @@ export function unwrap(text) {
   }
   const link = LINK.exec(text);
   const captioned = CAPTION.test(text)
-    ? fromCaptioned(text.replace(LINK, ' '))
+    ? fromCaptioned(text.replace(LINK, ' ')).slice(0, MOST_CANDIDATES)
     : [];
   if (link) {
     return {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { loneExactMatch, lookUp } from '../lookup/lookUp.js';
+import { MOST_MATCHES, loneExactMatch, lookUp } from '../lookup/lookUp.js';
 import { createMemoryIndex } from '../lookup/memoryIndex.js';
 import { readReceiptSearch } from '../lookup/receiptSearch.js';
 import { SEEDED, digits, gs1, ups } from './support/numbers.js';
@@ -41,6 +41,14 @@ test('bare digits offer the receipt, then endings, then other parts, and open no
   const { matches } = await lookUp('1042', indexOf([], ['WR1042']));
   assert.equal(loneExactMatch(matches), null);
   assert.deepEqual(matches[0].matched, { text: 'WR1042', mark: [2, 6] });
+});
+
+test('an unfinished receipt number offers the lowest that start so', async () => {
+  const numbers = Array.from({ length: 30 }, (_, at) => `WR${1010 + at}`);
+  assert.deepEqual(
+    await found('wr10', indexOf([], [...numbers].reverse())),
+    numbers.slice(0, MOST_MATCHES).map(number => `partial ${number}`),
+  );
 });
 
 test('O for 0 and I for 1 give suggestions', async () => {

@@ -4,9 +4,9 @@ import { isPostgres } from './dialect.js';
 // A shorter text has no trigram to look up.
 const TRIGRAM = 3;
 // Numbers start alike and differ at the end, and each trigram asked for costs a walk through its rows.
-const MOST_TRIGRAMS = 4;
+const MOST_TRIGRAMS = 3;
 
-// The condition that a column holds `text`, as it stands. On SQLite this is twice as fast as LIKE.
+// The condition that a column holds `text`, as it stands. On SQLite this is faster than LIKE.
 export const holds = (db, column, text) =>
   isPostgres(db)
     ? sql`strpos(${sql.ref(column)}, ${text}) > 0`

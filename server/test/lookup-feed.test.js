@@ -73,7 +73,7 @@ test('pages are compressed, and a change between two of them is not lost', async
   const { admin, db, app } = await warehouseFor(t);
   const receipts = [];
   await db.transaction().execute(async trx => {
-    while (receipts.length < 300) {
+    while (receipts.length < 200) {
       receipts.push(await plantReceipt(trx));
     }
   });

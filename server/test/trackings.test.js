@@ -45,6 +45,7 @@ test('a box is registered once, in whatever form its number comes', async t => {
       [200, id, 'Arrived', 'duplicate'],
     );
   }
+  await refused(register(admin, UPS, { id }), 409, 'id_taken');
   assert.deepEqual(await listed(admin), [FEDEX]);
   assert.deepEqual(await historyOf(admin, first.body), [
     'TrackingRegistered Arrived',

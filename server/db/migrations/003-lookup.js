@@ -35,9 +35,10 @@ async function serials({ table, index }, { counter }) {
     // The scan that brought this number, for Undo.
     scanId: 'text',
   });
-  await index('trackingSerials', ['key']);
+  // The second columns spare an exact lookup from reading the table.
+  await index('trackingSerials', ['key', 'trackingId']);
   await index('trackingSerials', ['reversedText']);
-  await index('trackingSerials', ['trackingId']);
+  await index('trackingSerials', ['trackingId', 'serial']);
 }
 
 const SQLITE = {

@@ -11,7 +11,7 @@ import { feedRecords } from './feed-records.js';
  */
 
 const KEPT_MS = 30 * 24 * 60 * 60_000;
-const PAGE_SIZE = 250;
+const PAGE_SIZE = 150;
 
 // Every change that is not yet visible will have this revision or a later one.
 async function horizonOf(db) {

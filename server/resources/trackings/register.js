@@ -6,7 +6,8 @@ import {
   numbersToAdd,
 } from '../../../rules/serials/sameBox.js';
 import { happenedAt, now } from '../../clock.js';
-import { insertRecord } from '../../db/records.js';
+import { precompiled } from '../../db/precompiled.js';
+import { idTaken } from '../../http/refusals/general.js';
 import { twoBoxes } from '../../http/refusals/trackings.js';
 import { withStatus } from '../../http/write.js';
 import { recordMovement } from '../movements/record.js';
@@ -18,6 +19,20 @@ import {
   trackingRowsWithKey,
 } from './queries.js';
 import { addSerials, reindexReceipt } from './serials.js';
+
+// prettier-ignore
+const COLUMNS = [
+  'id', 'serial', 'carrier', 'checkDigit', 'status', 'rawScan', 'symbology',
+  'registeredBy', 'registeredAt', 'updatedAt',
+];
+
+const insertTracking = precompiled((db, slot) =>
+  db
+    .insertInto('trackings')
+    .values(Object.fromEntries(COLUMNS.map(column => [column, slot(column)])))
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id'),
+);
 
 export async function registerTracking(trx, user, input) {
   const numbers = numbersOfScan(input);
@@ -49,8 +64,8 @@ export async function registerTracking(trx, user, input) {
 async function createTracking(trx, user, scan) {
   const { movementId, status, numbers, holders } = scan;
   const [own] = numbers;
-  const row = await insertRecord(trx, 'trackings', {
-    id: scan.id,
+  const row = {
+    id: scan.id ?? randomUUID(),
     serial: own.serial,
     carrier: scan.carrier ?? own.carrier,
     checkDigit: own.checkDigit,
@@ -60,7 +75,12 @@ async function createTracking(trx, user, scan) {
     registeredBy: user.id,
     registeredAt: happenedAt(user),
     updatedAt: now(),
-  });
+    receiptId: null,
+  };
+  const [inserted] = await insertTracking(trx, row);
+  if (!inserted) {
+    throw idTaken();
+  }
   const tracking = presentTracking(user, row);
   const others = numbersToAdd(tracking, numbers, holders);
   await addSerials(trx, row.id, [own, ...others], movementId);
