@@ -10,7 +10,9 @@ export const lineCents = ({ qty, unitPrice }) =>
 export const totalCents = lines =>
   lines.reduce((total, line) => total + lineCents(line), 0);
 
-export const { format: inDollars } = new Intl.NumberFormat('en-US', {
+const currency = new Intl.NumberFormat('en-US', {
   style: 'currency',
   currency: 'USD',
 });
+
+export const inDollars = dollars => currency.format(dollars);

@@ -1,4 +1,4 @@
-import { toDollars } from '../../rules/money.js';
+import { inDollars, toDollars } from '../../rules/money.js';
 import { inWords } from '../../rules/statuses.js';
 
 const MOMENT = {
@@ -12,12 +12,7 @@ const MOMENT = {
 
 const moment = at => new Date(at).toLocaleString('en-US', MOMENT);
 
-const dollars = cents =>
-  cents &&
-  toDollars(cents).toLocaleString('en-US', {
-    style: 'currency',
-    currency: 'USD',
-  });
+const dollars = cents => cents && inDollars(toDollars(cents));
 
 const countryName = code =>
   new Intl.DisplayNames('en', { type: 'region' }).of(code);

@@ -33,7 +33,7 @@ export const age = dated(date =>
 
 export const dollars = ifPresent(inDollars);
 
-export const quantity = ifPresent(grouped.format);
+export const quantity = ifPresent(number => grouped.format(number));
 
 export const pounds = ifPresent(weight => `${grouped.format(weight)} lb`);
 
