@@ -13,3 +13,8 @@ export async function lookedUp(admin, value) {
     ({ how, record }) => `${how} ${record.number ?? record.serial}`,
   );
 }
+
+export const listed = async (caller, query) =>
+  (await ok(caller.get('/trackings', query))).items.map(
+    tracking => tracking.serial,
+  );
