@@ -8,7 +8,11 @@ import {
 import { trackingStatusWhen } from '../../rules/serials/trackingStatus';
 import { newId } from '../device/ids';
 import { receiptSummary } from '../store/lookup/catalogue';
-import { useKnownTracking, useTrackingsOrPhone } from '../store/lookup/hooks';
+import {
+  useKnownTracking,
+  useOfflineAsOf,
+  useTrackingsOrPhone,
+} from '../store/lookup/hooks';
 import { phoneCatalogue } from '../store/lookup/state';
 import { serverId } from '../store/queue/aliases';
 import { changed, created } from '../store/queue/effects';
@@ -44,14 +48,16 @@ export function useTrackings({ q, status, unlinked }) {
 export const knownTracking = id =>
   phoneCatalogue().find('tracking', serverId(id));
 
-export const useTracking = id =>
-  useRecord({
-    type: 'tracking',
-    id,
-    url: paths.trackings(id),
-    empty: EMPTY,
-    known: useKnownTracking(id),
-  });
+export function useTracking(id) {
+  const known = useKnownTracking(id);
+  const url = paths.trackings(id);
+  const query = useRecord({ type: 'tracking', id, url, empty: EMPTY, known });
+  const asOf = useOfflineAsOf();
+  // The index may have heard of changes since this tracking was last opened.
+  return known && asOf > query.dataUpdatedAt
+    ? { ...query, data: { ...query.data, ...known }, dataUpdatedAt: asOf }
+    : query;
+}
 
 /**
  * What registering a scan will do, judged on the phone by the server's rules:

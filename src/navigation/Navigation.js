@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import HandScannerHost from '../screens/shared/scanning/HandScannerHost';
 import ForgotPassword from '../screens/shared/sign-in/ForgotPassword';
 import SignIn from '../screens/shared/sign-in/SignIn';
 import { colors } from '../theme';
@@ -57,6 +58,7 @@ export default function Navigation({ user, resume }) {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
+      <HandScannerHost />
     </PhoneStatusProvider>
   );
 }

@@ -30,9 +30,14 @@ export const useKnownReceipt = id =>
     useCallback(catalogue => receiptWithTrackings(catalogue, id), [id]),
   );
 
-function useListOrPhone(list, search, { q, belongs, oldestFirst }) {
+/** Offline, when the index last had everything. Online, or with no index, 0. */
+export function useOfflineAsOf() {
   const offline = useOffline();
-  const asOf = useLookupIndex(state => (offline ? state.asOf : 0));
+  return useLookupIndex(state => (offline ? state.asOf : 0));
+}
+
+function useListOrPhone(list, search, { q, belongs, oldestFirst }) {
+  const asOf = useOfflineAsOf();
   const data = useFromPhone(
     useCallback(
       catalogue =>

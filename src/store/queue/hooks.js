@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { currentUser, useUser } from '../session';
 import { actionsSince, effectsSince } from './effects';
 import { actionsBy } from './order';
@@ -11,12 +12,26 @@ export function useOwnActions() {
   return useMemo(() => actionsBy(actions, user), [actions, user]);
 }
 
+/** A screen behind others keeps what it last saw, so a scan redraws one screen only. */
+function useQueueInFront(field) {
+  const inFront = useIsFocused();
+  const current = useQueue(state => (inFront ? state[field] : null));
+  const [seen, setSeen] = useState(() => useQueue.getState()[field]);
+  if (current && current !== seen) {
+    setSeen(current);
+  }
+  return current ?? seen;
+}
+
 function useOwnQueue() {
-  const actions = useOwnActions();
-  const accepted = useQueue(state => state.accepted);
+  const actions = useQueueInFront('actions');
+  const accepted = useQueueInFront('accepted');
   const user = useUser();
   return useMemo(
-    () => ({ actions, accepted: actionsBy(accepted, user) }),
+    () => ({
+      actions: actionsBy(actions, user),
+      accepted: actionsBy(accepted, user),
+    }),
     [actions, accepted, user],
   );
 }

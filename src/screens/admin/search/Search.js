@@ -1,21 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Page, SearchField } from '../../../components';
-import { useOffline } from '../../../store/connection';
-import { useLookupIndex } from '../../../store/lookup/state';
+import { useOfflineAsOf } from '../../../store/lookup/hooks';
 import { space } from '../../../theme';
-import HandScanner from '../../shared/scanning/HandScanner';
 import { readTyped } from '../../shared/scanning/readTyped';
 import ScanSheet from '../../shared/scanning/ScanSheet';
+import { useHandScanner } from '../../shared/scanning/useHandScanner';
 import Matches from './Matches';
 import RecentLookups from './RecentLookups';
 import { useSearch } from './useSearch';
+import { useShowsResult } from './useShowsResult';
 
-export default function Search() {
+export default function Search({ navigation }) {
   const { text, type, enter, takeScan, open } = useSearch();
   const [scanning, setScanning] = useState(false);
-  const offline = useOffline();
-  const asOf = useLookupIndex(index => offline && index.asOf);
+  const asOf = useOfflineAsOf();
+
+  // With a hand scanner, one box follows another without a tap on Back.
+  const showsResult = useShowsResult();
+  const inFront = useIsFocused();
+  useHandScanner(
+    value => {
+      if (showsResult) {
+        navigation.getParent().popToTop();
+      }
+      takeScan(readTyped(value));
+    },
+    showsResult || (inFront && !scanning),
+  );
 
   return (
     <Page
@@ -37,10 +50,8 @@ export default function Search() {
       ) : (
         <RecentLookups onOpen={open} />
       )}
-      {scanning ? (
+      {scanning && (
         <ScanSheet onScan={takeScan} onClose={() => setScanning(false)} />
-      ) : (
-        <HandScanner onRead={value => takeScan(readTyped(value))} />
       )}
     </Page>
   );

@@ -1,6 +1,5 @@
+import { MOST_MATCHES } from '../../../../rules/lookup/lookUp';
 import { plural } from '../../../utils/format';
-
-const MOST_MATCHES = 20;
 
 const endingOf = ({ type, matched: { text, mark } }) =>
   type === 'tracking' && mark?.[1] === text.length && text.slice(mark[0]);

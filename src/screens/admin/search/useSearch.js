@@ -5,9 +5,9 @@ import { loneExactMatch } from '../../../../rules/lookup/lookUp';
 import { lookUpScan } from '../../../api/lookup';
 import { vibrate } from '../../../device/vibration';
 import { searchTextOf } from '../../shared/scanning/readTyped';
+import { useLatest } from '../../shared/scanning/useLatest';
 import { rememberLookup } from './recent';
-
-const DETAIL_SCREENS = { receipt: 'ReceiptDetail', tracking: 'TrackingDetail' };
+import { DETAIL_SCREENS } from './useShowsResult';
 
 export function useSearch() {
   const navigation = useNavigation();
@@ -20,11 +20,11 @@ export function useSearch() {
     setText(typed);
   }
 
-  function open({ type: kind, record }) {
+  const open = useLatest(({ type: kind, record }) => {
     wanted.current = null;
     rememberLookup(kind, record);
     navigation.navigate(DETAIL_SCREENS[kind], { id: record.id });
-  }
+  });
 
   async function openIfLone(scan) {
     wanted.current = scan;

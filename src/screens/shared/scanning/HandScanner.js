@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { focusIfFree } from '../../../device/focus';
@@ -11,21 +10,15 @@ const REFOCUS_MS = 200;
  * use. Such a scanner is a keyboard: `onRead(text)` gets what it types.
  */
 export default function HandScanner({ onRead, autoFocus }) {
-  const inFront = useIsFocused();
   const { inputProps } = useScannerLines(onRead);
   const { ref } = inputProps;
 
   useEffect(() => {
-    if (inFront) {
-      const input = ref.current;
-      const timer = setInterval(() => focusIfFree(input), REFOCUS_MS);
-      focusIfFree(input);
-      return () => {
-        clearInterval(timer);
-        input.blur();
-      };
-    }
-  }, [inFront, ref]);
+    const input = ref.current;
+    const timer = setInterval(() => focusIfFree(input), REFOCUS_MS);
+    focusIfFree(input);
+    return () => clearInterval(timer);
+  }, [ref]);
 
   return (
     <TextInput
@@ -44,6 +37,7 @@ export default function HandScanner({ onRead, autoFocus }) {
 const styles = StyleSheet.create({
   unseen: {
     position: 'absolute',
+    top: 0,
     width: 1,
     height: 1,
     padding: 0,

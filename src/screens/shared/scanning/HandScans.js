@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { confirm, toast } from '../../../components';
 import { joined } from '../../../utils/format';
-import HandScanner from './HandScanner';
 import { faultIn, readTyped } from './readTyped';
+import { useHandScanner } from './useHandScanner';
 import { useVerdicts } from './useVerdicts';
 
 const TOASTS = { good: 'good', bad: 'bad' };
@@ -21,5 +22,6 @@ export default function HandScans({ onScan }) {
     const fault = faultIn(text);
     return fault ? toast.bad(fault) : take(readTyped(text));
   }
-  return <HandScanner onRead={onRead} />;
+  useHandScanner(onRead, useIsFocused());
+  return null;
 }

@@ -1,24 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import ImageIcon from 'lucide-react-native/icons/image';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { DarkHeader, IconButton, Notice } from '../../../components';
+import { Notice } from '../../../components';
 import CodeCamera from '../../../device/CodeCamera';
-import { readDraft, writeDraft } from '../../../store/drafts';
 
 import { colors, space } from '../../../theme';
 import AimingFrame from './AimingFrame';
 import CameraTrouble from './CameraTrouble';
 import HandScanner from './HandScanner';
 import ManualEntry from './ManualEntry';
+import ScannerHeader from './ScannerHeader';
 import { useCameraAccess } from './useCameraAccess';
+import { useLatest } from './useLatest';
+import { useRemembered } from './useRemembered';
 import { useScanning } from './useScanning';
 import WhichBox from './WhichBox';
-
-const TORCH = 'torch';
 
 /**
  * The app's one scanner. `onScan` gets each box once, as `boxesInFrame` gives
@@ -38,15 +34,12 @@ export default function Scanner({
 
   const camera = useCameraAccess();
   const scanning = useScanning(handlers);
-  const [torch, setTorch] = useState(() => Boolean(readDraft(TORCH)));
+  const [torch, setTorch] = useRemembered('torch', false);
   const [typing, setTyping] = useState(Boolean(startWith));
+  const close = useLatest(onClose);
+  const readPicture = useLatest(scanning.readPicture);
   const asking = scanning.choices.length > 0;
   const showsField = typing || Boolean(camera.trouble);
-
-  function switchTorch() {
-    setTorch(!torch);
-    writeDraft(TORCH, !torch).catch(() => {});
-  }
 
   return (
     <View style={[styles.scanner, style]}>
@@ -59,36 +52,16 @@ export default function Scanner({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.header}>
-        <DarkHeader title={title} onClose={onClose}>
-          {readsPictures && (
-            <IconButton
-              icon={ImageIcon}
-              label="Read a picture"
-              tone="inverse"
-              onPress={scanning.readPicture}
-            />
-          )}
-          {!camera.trouble && (
-            <>
-              <IconButton
-                icon={KeyboardIcon}
-                label={typing ? 'Stop typing' : 'Type instead'}
-                tone="inverse"
-                active={typing}
-                onPress={() => setTyping(!typing)}
-              />
-              <IconButton
-                icon={torch ? FlashlightOff : Flashlight}
-                label={torch ? 'Turn the torch off' : 'Turn the torch on'}
-                tone="inverse"
-                active={torch}
-                onPress={switchTorch}
-              />
-            </>
-          )}
-        </DarkHeader>
-      </View>
+      <ScannerHeader
+        title={title}
+        onClose={close}
+        onPicture={readsPictures && readPicture}
+        hasCamera={!camera.trouble}
+        typing={typing}
+        onTyping={setTyping}
+        torch={torch}
+        onTorch={setTorch}
+      />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="always"
@@ -120,13 +93,14 @@ export default function Scanner({
           <CameraTrouble trouble={camera.trouble} onRetry={camera.retry} />
         )}
       </ScrollView>
-      {!typing && <HandScanner autoFocus onRead={scanning.readText} />}
+      {inFront && !typing && (
+        <HandScanner autoFocus onRead={scanning.readText} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   scanner: { flex: 1, backgroundColor: colors.night, overflow: 'hidden' },
-  header: { backgroundColor: colors.scrim },
   body: { flexGrow: 1, gap: space.md, padding: space.md },
 });

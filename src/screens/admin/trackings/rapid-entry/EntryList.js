@@ -1,12 +1,11 @@
-import { memo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { receiptName } from '../../../../api/receipts';
 import { List, Text } from '../../../../components';
-import { usePhoneChanges } from '../../../../store/lookup/hooks';
 import { space } from '../../../../theme';
 import { joined } from '../../../../utils/format';
-import { countOf, markOf, trackingOf } from './entries';
+import { countOf } from './entries';
 import EntryRow from './EntryRow';
+import { useRows } from './useRows';
 
 const COUNTED = {
   new: 'new',
@@ -15,35 +14,23 @@ const COUNTED = {
   unsure: 'to confirm',
 };
 
-function EntryList({ entries, onPress }) {
-  usePhoneChanges();
+export default function EntryList({ entries, onPress }) {
+  const rows = useRows(entries);
+  const list = useMemo(
+    () => (
+      <List
+        flush
+        query={{ data: { items: rows } }}
+        renderItem={row => <EntryRow {...row} onPress={onPress} />}
+      />
+    ),
+    [rows, onPress],
+  );
   const counts = Object.entries(COUNTED)
     .map(([outcome, word]) => [countOf(entries, outcome), word])
     .filter(([count]) => count);
 
-  function renderItem(entry) {
-    const { serial, carrier, receipt } =
-      trackingOf(entry) ?? entry.scan.reading;
-    return (
-      <EntryRow
-        entry={entry}
-        serial={serial}
-        carrier={carrier}
-        receipt={receipt && receiptName(receipt)}
-        onPress={onPress}
-        {...markOf(entry)}
-      />
-    );
-  }
-
-  if (!entries.length) {
-    return (
-      <Text tone="muted" centered style={styles.none}>
-        Scan box after box. Each gets the status above, and is listed here.
-      </Text>
-    );
-  }
-  return (
+  return rows.length ? (
     <>
       <View style={styles.counts}>
         <Text variant="heading">
@@ -53,16 +40,14 @@ function EntryList({ entries, onPress }) {
           {joined(...counts.map(count => count.join(' ')))}
         </Text>
       </View>
-      <List
-        flush
-        query={{ data: { items: entries } }}
-        renderItem={renderItem}
-      />
+      {list}
     </>
+  ) : (
+    <Text tone="muted" centered style={styles.none}>
+      Scan box after box. Each gets the status above, and is listed here.
+    </Text>
   );
 }
-
-export default memo(EntryList);
 
 const styles = StyleSheet.create({
   none: { padding: space.xl },

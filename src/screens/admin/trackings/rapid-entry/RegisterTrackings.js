@@ -1,25 +1,18 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  ButtonRow,
-  confirm,
-  Frame,
-  Tabs,
-  toast,
-} from '../../../../components';
+import { confirm, Frame, Tabs, toast } from '../../../../components';
 import { plural } from '../../../../utils/format';
 import Scanner from '../../../shared/scanning/Scanner';
 import { useLatest } from '../../../shared/scanning/useLatest';
+import { useRemembered } from '../../../shared/scanning/useRemembered';
 import { awaitingReceipt, canUndo, countOf } from './entries';
 import EntryDialog from './EntryDialog';
 import EntryList from './EntryList';
+import RunFooter from './RunFooter';
 import { useKeyboardOpen } from './useKeyboardOpen';
 import { useRapidEntry } from './useRapidEntry';
 import VerdictCard from './VerdictCard';
-
-const LIST_DELAY_MS = 80;
 
 const STATUSES = ['Arrived', 'Damaged', 'Expected'].map(value => ({
   value,
@@ -35,21 +28,18 @@ const agreesToLeave = unsure =>
   });
 
 export default function RegisterTrackings({ navigation, route }) {
-  const run = useRapidEntry();
+  const [status, setStatus] = useRemembered('scan status', 'Arrived');
+  const run = useRapidEntry(status);
+  // Coming back from a tracking's own screen redraws its card.
+  useIsFocused();
   const { entries, shown } = run;
   const [editing, setEditing] = useState(null);
   const keyboardOpen = useKeyboardOpen();
-  const [listed, setListed] = useState(entries);
+
   const openEntry = useLatest(entry =>
     canUndo(entry) ? setEditing(entry) : run.recall(entry),
   );
-  const leave = () => navigation.goBack();
-
-  // The verdict is drawn first. FlashList cannot take useDeferredValue's second render.
-  useEffect(() => {
-    const timer = setTimeout(setListed, LIST_DELAY_MS, entries);
-    return () => clearTimeout(timer);
-  }, [entries]);
+  const leave = useLatest(() => navigation.goBack());
 
   usePreventRemove(entries.length > 0, async ({ data }) => {
     const unsure = countOf(entries, 'unsure');
@@ -59,29 +49,40 @@ export default function RegisterTrackings({ navigation, route }) {
     }
   });
 
-  function makeReceipt() {
+  const makeReceipt = useLatest(() => {
     const trackingIds = awaitingReceipt(entries);
     if (trackingIds.length) {
       navigation.navigate('ReceiveCargo', { trackingIds });
     } else {
       toast.info('None of these boxes is waiting for a receipt.');
     }
-  }
+  });
 
-  const footer = (
-    <ButtonRow>
-      <Button large kind="outline" label="Done" onPress={leave} />
-      <Button
+  const tabs = useMemo(
+    () => (
+      <Tabs
         large
-        label="Make a receipt"
-        disabled={!entries.length}
-        onPress={makeReceipt}
+        label="Status for the next scans"
+        options={STATUSES}
+        value={status}
+        onChange={setStatus}
       />
-    </ButtonRow>
+    ),
+    [status, setStatus],
   );
 
   return (
-    <Frame footer={!keyboardOpen && footer}>
+    <Frame
+      footer={
+        !keyboardOpen && (
+          <RunFooter
+            empty={!entries.length}
+            onDone={leave}
+            onMakeReceipt={makeReceipt}
+          />
+        )
+      }
+    >
       <Scanner
         title="Register trackings"
         hint="Point at the tracking barcode"
@@ -100,15 +101,9 @@ export default function RegisterTrackings({ navigation, route }) {
           />
         )}
       </Scanner>
-      <Tabs
-        large
-        label="Status for the next scans"
-        options={STATUSES}
-        value={run.status}
-        onChange={run.chooseStatus}
-      />
+      {tabs}
       <View style={!keyboardOpen && styles.list}>
-        {!keyboardOpen && <EntryList entries={listed} onPress={openEntry} />}
+        {!keyboardOpen && <EntryList entries={entries} onPress={openEntry} />}
       </View>
       {editing && (
         <EntryDialog

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { receiptName } from '../../../../api/receipts';
 import { changeTrackingStatus } from '../../../../api/trackings';
 import { Button, Notice } from '../../../../components';
-import { usePhoneChanges } from '../../../../store/lookup/hooks';
 import { colors, radius, space, tones } from '../../../../theme';
 import { joined, moment } from '../../../../utils/format';
 import { canUndo, trackingOf, verdictOn } from './entries';
@@ -21,7 +20,6 @@ const storyOf = ({ status, registeredAt, receipt }) =>
 /** The word on the latest scan, over the live camera, with what can be done about it. */
 export default function VerdictCard({ entry, run, onAnotherBox }) {
   const navigation = useNavigation();
-  usePhoneChanges();
   const verdict = verdictOn(entry);
   const tracking = trackingOf(entry);
 

@@ -12,24 +12,25 @@ import {
 import { verdictOn } from './entries';
 
 const ENTRIES = 'scans';
-const STATUS = 'scan status';
+/** Only the list is cut short by a restart. Every scan is in the queue. */
+const MOST_KEPT = 300;
 
-const keep = (draft, value) => writeDraft(draft, value).catch(() => {});
-
-const entryOf = ({ movementId, outcome, tracking }, scan) => ({
+const entryOf = (
+  { movementId, outcome, tracking },
+  { value, symbology, alsoSerials },
+) => ({
   id: movementId,
   movementId,
   outcome,
   tracking,
-  scan,
+  scan: { value, symbology, alsoSerials },
 });
 
 /**
  * A run of scans. Each entry has an `outcome`: new, arrived, duplicate, unsure
  * (not registered until confirmed) or undone. `shown` is the one on the card.
  */
-export function useRapidEntry() {
-  const [status, setStatus] = useState(() => readDraft(STATUS) ?? 'Arrived');
+export function useRapidEntry(status) {
   const [view, setView] = useState(() => ({
     entries: readDraft(ENTRIES) ?? [],
     shown: null,
@@ -42,7 +43,7 @@ export function useRapidEntry() {
     now.current = { ...now.current, ...changes };
     setView(now.current);
     if (changes.entries) {
-      keep(ENTRIES, changes.entries);
+      writeDraft(ENTRIES, changes.entries.slice(0, MOST_KEPT)).catch(() => {});
     }
   }
 
@@ -107,11 +108,7 @@ export function useRapidEntry() {
 
   return {
     ...view,
-    status,
-    chooseStatus(chosen) {
-      setStatus(chosen);
-      keep(STATUS, chosen);
-    },
+
     onScan: inOrder(scan =>
       scan.receiptNumber
         ? show({ verdict: receiptLabelVerdict(scan) })
@@ -130,7 +127,10 @@ export function useRapidEntry() {
       await enqueue([undoRegistration(entry)]);
       revise(entry.id, { outcome: 'undone' });
     }),
-    change: inOrder(write => enqueue([write])),
+    change: inOrder(async write => {
+      await enqueue([write]);
+      update({});
+    }),
     skip: entry => update({ entries: without(entry), shown: null }),
     recall: shown => update({ shown }),
     finish: () => clearDraft(ENTRIES),
