@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { enqueue } from '../store/queue/enqueue';
 import { useOwnActions } from '../store/queue/hooks';
 import { actionsBy } from '../store/queue/order';
 import { useQueue } from '../store/queue/state';
 import { useUser } from '../store/session';
+import { closeTray, readTray } from '../store/trays';
 import { queryClient } from './cache';
 import { paths } from './paths';
 
@@ -56,6 +58,14 @@ export function photoWrites(
   ]);
 }
 
+/** Moves the pages in a record's tray to the queue. */
+export async function saveDocuments(record, onQueued) {
+  const pages = readTray(record.parentId);
+  await enqueue(photoWrites(pages, { ...record, kind: 'document' }));
+  onQueued();
+  await closeTray(record.parentId, pages);
+}
+
 const queuedPictures = action =>
   action.requests
     .filter(call => call.file)
@@ -89,7 +99,7 @@ export function usePictures(parentType, { id, attachments }) {
       .filter(action => action.acceptedAt > fetchedAt - OVERLAP_MS)
       .map(action => action.answer);
     const known = [...justUploaded, ...actions.flatMap(queuedPictures)].filter(
-      picture => picture?.parentId === id,
+      picture => picture?.parentId === id && picture.parentType === parentType,
     );
     const byId = new Map(known.map(picture => [picture.id, picture]));
     // After a lost answer a page is on the server and still in the queue.
@@ -99,7 +109,7 @@ export function usePictures(parentType, { id, attachments }) {
     return [...byId.values()]
       .filter(picture => !deleted.includes(picture.id))
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  }, [id, attachments, actions, allAccepted, user, fetchedAt]);
+  }, [parentType, id, attachments, actions, allAccepted, user, fetchedAt]);
 }
 
 /** The server examines a picture after the upload, so ask again for a while. */

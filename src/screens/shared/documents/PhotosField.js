@@ -1,56 +1,24 @@
-import {
-  useFocusEffect,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_ATTACHMENTS } from '../../../../rules/limits';
 import { Button, ButtonRow, Labelled } from '../../../components';
-import {
-  closeTray,
-  fillTray,
-  readTray,
-  useTray,
-  withoutOriginals,
-} from '../../../store/trays';
+import { fillTray } from '../../../store/trays';
+import { space } from '../../../theme';
+import { useTask } from '../saving/useTask';
 import { capturePage } from './capture/capturePage';
+import { useFieldTray } from './capture/useFieldTray';
 import Thumbnail from './pictures/Thumbnail';
 import Tiles from './pictures/Tiles';
-import { useTask } from './useTask';
 
 /** The signature takes one of a movement's slots. */
-const BESIDE_A_SIGNATURE = MAX_ATTACHMENTS - 1;
-
-/** The field's value follows its tray, which closes when the form is in front again. */
-function useFieldTray(label, onChange) {
-  const tray = `${useRoute().key}/${label}`;
-  const pages = useTray(tray);
-  const report = useRef(onChange);
-  useEffect(() => {
-    report.current = onChange;
-  });
-
-  useEffect(() => {
-    if (pages) {
-      report.current(withoutOriginals(pages));
-    }
-  }, [pages]);
-
-  useFocusEffect(
-    useCallback(() => {
-      closeTray(tray, readTray(tray));
-    }, [tray]),
-  );
-  return tray;
-}
+const MOST_PHOTOS = MAX_ATTACHMENTS - 1;
 
 export default function PhotosField({
   label,
   value = [],
   onChange,
-  max = BESIDE_A_SIGNATURE,
   optional,
   hint,
   error,
@@ -58,11 +26,16 @@ export default function PhotosField({
   const navigation = useNavigation();
   const tray = useFieldTray(label, onChange);
   const { run, busy } = useTask();
-  const full = value.length >= max;
+  const full = value.length >= MOST_PHOTOS;
 
   async function review(pages, first) {
     await fillTray(tray, pages);
-    navigation.navigate('AddPages', { title: label, tray, slots: max, first });
+    navigation.navigate('AddPages', {
+      title: label,
+      tray,
+      slots: MOST_PHOTOS,
+      first,
+    });
   }
 
   const add = source =>
@@ -77,7 +50,7 @@ export default function PhotosField({
     <Labelled
       label={label}
       optional={optional}
-      hint={full ? `${max} photos at most.` : hint}
+      hint={full ? `${MOST_PHOTOS} photos at most.` : hint}
       error={error}
     >
       {value.length > 0 && (
@@ -87,6 +60,7 @@ export default function PhotosField({
               key={page.id}
               picture={page}
               label={`Photo ${index + 1}`}
+              style={styles.photo}
               onPress={() => run(() => review(value, index))}
             />
           ))}
@@ -113,3 +87,7 @@ export default function PhotosField({
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { marginBottom: space.xs },
+});

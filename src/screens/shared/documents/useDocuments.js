@@ -5,7 +5,7 @@ import { toast } from '../../../components';
 import { fillTray, useTray } from '../../../store/trays';
 import { capturePage } from './capture/capturePage';
 import { roomBeside } from './capture/room';
-import { useTask } from './useTask';
+import { useTask } from '../saving/useTask';
 
 /** A record's documents, and the ways to add one. */
 export function useDocuments(parentType, parent) {

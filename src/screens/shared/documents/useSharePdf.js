@@ -3,7 +3,7 @@ import { writeBytes } from '../../../device/files';
 import { shareFile } from '../../../device/share';
 import { cacheFile } from '../../../store/cacheFolder';
 import { fillCacheFile } from '../../../store/pictures';
-import { useTask } from './useTask';
+import { useTask } from '../saving/useTask';
 
 async function sharePdf(url, title) {
   // One name for every PDF, so that they do not pile up.

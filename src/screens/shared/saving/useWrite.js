@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { refetchShown } from '../../../api/freshness';
 import { toast } from '../../../components';
 import { enqueue, verdictOn } from '../../../store/queue/enqueue';
+import { useTask } from './useTask';
 
 /** A signal that aborts when the screen closes. */
 export function useScreenSignal() {
@@ -37,26 +38,13 @@ export async function awaitBatch(batch, done, signal) {
  */
 export function useWrite() {
   const signal = useScreenSignal();
-  const [busy, setBusy] = useState(false);
-  const underWay = useRef(false);
+  const { run, busy } = useTask();
 
-  async function write(writes, done) {
-    if (underWay.current) {
-      return null;
-    }
-    underWay.current = true;
-    setBusy(true);
-    try {
+  const write = (writes, done) =>
+    run(async () => {
       const verdict = await awaitBatch(await enqueue(writes), done, signal);
       return signal.aborted ? null : verdict;
-    } catch (refusal) {
-      toast.bad(refusal.message);
-      return null;
-    } finally {
-      underWay.current = false;
-      setBusy(false);
-    }
-  }
+    });
 
   return { write, busy };
 }

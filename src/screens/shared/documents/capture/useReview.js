@@ -1,6 +1,6 @@
 import { fillTray, turned, useTray } from '../../../../store/trays';
 import { useShown } from '../pictures/useShown';
-import { useTask } from '../useTask';
+import { useTask } from '../../saving/useTask';
 import { capturePage } from './capturePage';
 
 /** The pages in a tray, the one on show, and what can be done to them. */

@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { photoWrites } from '../../../../api/attachments';
+import { saveDocuments } from '../../../../api/attachments';
 import { confirm, toast } from '../../../../components';
 import { isOffline } from '../../../../store/connection';
-import { enqueue } from '../../../../store/queue/enqueue';
 import { closeTray } from '../../../../store/trays';
 import { plural } from '../../../../utils/format';
 
@@ -38,10 +37,10 @@ export function useSavePages(pages, { tray, saveTo }) {
       navigation.goBack();
       return;
     }
-    await enqueue(photoWrites(pages, { ...saveTo, kind: 'document' }));
-    saved.current = true;
-    navigation.goBack();
-    await closeTray(tray, pages);
+    await saveDocuments(saveTo, () => {
+      saved.current = true;
+      navigation.goBack();
+    });
     if (isOffline()) {
       toast.info(`${count} saved. Waiting to sync.`);
     } else {

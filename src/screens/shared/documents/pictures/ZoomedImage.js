@@ -29,7 +29,7 @@ export default function ZoomedImage({ uri, label, sizes, onSwipe }) {
         <View collapsable={false} style={styles.surface}>
           <Animated.Image
             accessible
-            alt={label}
+            aria-label={label}
             source={{ uri }}
             resizeMethod="scale"
             style={[styles.image, place]}

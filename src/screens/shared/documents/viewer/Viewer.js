@@ -13,7 +13,7 @@ import Filmstrip from '../pictures/Filmstrip';
 import PageView from '../pictures/PageView';
 import { useDelivery } from '../pictures/useDelivery';
 import { useShown } from '../pictures/useShown';
-import { useTask } from '../useTask';
+import { useTask } from '../../saving/useTask';
 import { useDeletion } from './useDeletion';
 
 async function sharePicture(picture, title) {

@@ -1,21 +1,25 @@
 import { useRef, useState } from 'react';
 import { toast } from '../../../components';
 
-/** Runs one task at a time, however fast the taps, and shows why one failed. */
+/**
+ * Runs one task at a time, however fast the taps. `run(task)` gives the task's
+ * result, or shows why it failed and gives null.
+ */
 export function useTask() {
   const [busy, setBusy] = useState(false);
   const underWay = useRef(false);
 
   async function run(task) {
     if (underWay.current) {
-      return;
+      return null;
     }
     underWay.current = true;
     setBusy(true);
     try {
-      await task();
+      return await task();
     } catch (failure) {
       toast.bad(failure.message);
+      return null;
     } finally {
       underWay.current = false;
       setBusy(false);
