@@ -10,7 +10,7 @@ import SignIn from '../screens/shared/sign-in/SignIn';
 import { colors } from '../theme';
 import * as admin from './adminScreens';
 import * as agent from './agentScreens';
-import { guarded } from './guarded';
+import { guarded } from './ScreenGuard';
 import PhoneStatusProvider from './PhoneStatusProvider';
 import { keepPlace, lastPlace } from './place';
 import RoleTabs from './RoleTabs';

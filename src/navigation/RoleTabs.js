@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components';
-import { guarded } from './guarded';
+import { guarded } from './ScreenGuard';
 
 const Tab = createBottomTabNavigator();
 

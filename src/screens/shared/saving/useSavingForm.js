@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { clearDraft, readDraft, writeDraft } from '../../../store/drafts';
 import { enqueue } from '../../../store/queue/enqueue';
-import { awaitBatch, useScreenSignal } from './useWrite';
+import { useClosingSignal } from './closing';
+import { awaitBatch } from './useWrite';
 
 const NEEDS_SERVER =
   'No connection. This needs the server, so try again when the phone is back online.';
@@ -39,7 +40,7 @@ export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
     resolver: yupResolver(schema),
     defaultValues: { ...defaults, ...restored },
   });
-  const signal = useScreenSignal();
+  const signal = useClosingSignal();
   const saving = useRef(false);
 
   function keepDraft() {

@@ -1,15 +1,9 @@
-import { useEffect, useState } from 'react';
+import { use } from 'react';
 import { refetchShown } from '../../../api/freshness';
 import { toast } from '../../../components';
 import { enqueue, verdictOn } from '../../../store/queue/enqueue';
+import { ScreenClosing } from './closing';
 import { useTask } from './useTask';
-
-/** A signal that aborts when the screen closes. */
-export function useScreenSignal() {
-  const [screen] = useState(() => new AbortController());
-  useEffect(() => () => screen.abort(), [screen]);
-  return screen.signal;
-}
 
 /**
  * Waits for a batch as `verdictOn` does, and tells the user that it is `done`:
@@ -37,7 +31,7 @@ export async function awaitBatch(batch, done, signal) {
  * gives the verdict, or shows the refusal and gives null.
  */
 export function useWrite() {
-  const signal = useScreenSignal();
+  const signal = use(ScreenClosing);
   const { run, busy } = useTask();
 
   const write = (writes, done) =>
