@@ -1,4 +1,4 @@
-import { inWords, isCorrection, RECEIPT_TABS } from '../../rules/statuses';
+import { isCorrection, RECEIPT_TABS, said } from '../../rules/statuses';
 import { newId } from '../device/ids';
 import { changed } from '../store/queue/effects';
 import { paths } from './paths';
@@ -31,7 +31,7 @@ function stepTitle(receipt, status) {
   const verb = !isCorrection(receipt.status, status) && STEP_TITLES[status];
   return verb
     ? `${verb} ${receiptName(receipt)}`
-    : `Mark ${receiptName(receipt)} ${inWords(status).toLowerCase()}`;
+    : `Mark ${receiptName(receipt)} ${said(status)}`;
 }
 
 /** The fields that the server will change together with the status. */

@@ -1,14 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, hairline, space } from '../../theme';
 import Row from '../cards/Row';
-import IconButton from '../controls/IconButton';
 import SearchField from '../controls/SearchField';
-import Frame from '../page/Frame';
 import List from '../page/List';
-import TitleBand from '../page/TitleBand';
+import Sheet from '../page/Sheet';
 
 // "peru" finds "Perú".
 const folded = text =>
@@ -60,46 +57,28 @@ export default function PickerSheet({
   }
 
   return (
-    <Modal
-      aria-label={title}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <Frame role="none" footer={footer}>
-        <TitleBand
-          title={title}
-          left={
-            <IconButton
-              icon={X}
-              label="Close"
-              tone="inverse"
-              onPress={onClose}
-            />
-          }
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField
+          label="Search"
+          value={search}
+          onScan={onScan}
+          onChange={text => {
+            setSearch(text);
+            onSearch?.(text);
+          }}
         />
-        <View style={styles.search}>
-          <SearchField
-            label="Search"
-            value={search}
-            onScan={onScan}
-            onChange={text => {
-              setSearch(text);
-              onSearch?.(text);
-            }}
-          />
-        </View>
-        <List
-          flush
-          query={options ? matching(options, search) : query}
-          keyOf={item => toOption(item).value}
-          renderItem={renderItem}
-          empty={search ? NO_MATCH : empty}
-        />
-      </Frame>
+      </View>
+      <List
+        flush
+        query={options ? matching(options, search) : query}
+        keyOf={item => toOption(item).value}
+        renderItem={renderItem}
+        empty={search ? NO_MATCH : empty}
+      />
+
       {children}
-    </Modal>
+    </Sheet>
   );
 }
 

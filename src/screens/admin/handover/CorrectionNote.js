@@ -1,10 +1,11 @@
-import { inWords } from '../../../../rules/statuses';
+import { said } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
-import { Card, Field, Notice } from '../../../components';
+import { Card, Notice } from '../../../components';
+import ReasonField from './ReasonField';
 
 function reason(receipt, status) {
   const name = receiptName(receipt);
-  const now = inWords(receipt.status).toLowerCase();
+  const now = said(receipt.status);
   if (receipt.status === status) {
     return `${name} is already ${now}. Recording it again is a correction.`;
   }
@@ -16,12 +17,7 @@ export default function CorrectionNote({ receipt, status }) {
   return (
     <Card>
       <Notice tone="waiting" message={reason(receipt, status)} />
-      <Field
-        name="note"
-        label="Note"
-        hint="Say why. Agents never see this note."
-        multiline
-      />
+      <ReasonField />
     </Card>
   );
 }

@@ -1,15 +1,6 @@
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  ButtonRow,
-  Frame,
-  IconButton,
-  Notice,
-  Text,
-  TitleBand,
-} from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, Notice, Sheet, Text } from '../../../components';
 import { writeBase64 } from '../../../device/files';
 import SignaturePad from '../../../device/SignaturePad';
 import { newPendingFile } from '../../../store/pendingFiles';
@@ -46,35 +37,16 @@ export default function SignatureSheet({ onSigned, onClose }) {
   );
 
   return (
-    <Modal
-      aria-label="Signature"
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <Frame role="none" footer={footer}>
-        <TitleBand
-          title="Signature"
-          left={
-            <IconButton
-              icon={X}
-              label="Close"
-              tone="inverse"
-              onPress={onClose}
-            />
-          }
-        />
-        <View style={styles.body}>
-          <Text variant="detail" centered>
-            Sign in the box with a finger.
-          </Text>
-          <View style={styles.pad}>
-            <SignaturePad ref={pad} onChange={setDrawing} />
-          </View>
+    <Sheet title="Signature" footer={footer} onClose={onClose}>
+      <View style={styles.body}>
+        <Text variant="detail" centered>
+          Sign in the box with a finger.
+        </Text>
+        <View style={styles.pad}>
+          <SignaturePad ref={pad} onChange={setDrawing} />
         </View>
-      </Frame>
-    </Modal>
+      </View>
+    </Sheet>
   );
 }
 

@@ -3,11 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { lazy } from 'yup';
 import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
 import { stepSchema } from '../../../../rules/schemas/receiptForms';
-import {
-  inWords,
-  isCorrection,
-  needsSignature,
-} from '../../../../rules/statuses';
+import { isCorrection, needsSignature, said } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
 import { Card, Choice, Field, FormPage } from '../../../components';
 import ReceiptCard from '../../shared/receipts/ReceiptCard';
@@ -18,8 +14,6 @@ import { STEP_DEFAULTS, stepWrites } from './stepWrites';
 import { useStillReceipt } from './useStillReceipt';
 
 const SIGNERS = { Received: 'Dropped off by', Delivered: "Recipient's name" };
-
-const said = status => inWords(status).toLowerCase();
 
 /**
  * Takes the receipt in `query` to `status`, or to the one chosen among

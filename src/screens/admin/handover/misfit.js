@@ -1,8 +1,6 @@
-import { inWords } from '../../../../rules/statuses';
+import { said } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
 import { missVerdict } from '../../shared/scanning/verdicts';
-
-const said = status => inWords(status).toLowerCase();
 
 /** The scanner's verdict on cargo that is not what the screen wants, or null. */
 export function misfit(scan, { receipt, miss }, { statuses, agentId }) {

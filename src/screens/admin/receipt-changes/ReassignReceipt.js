@@ -1,9 +1,10 @@
 import { reassignSchema } from '../../../../rules/schemas/receipts';
 import { reassignReceipt } from '../../../api/receiptDetails';
 import { useReceipt } from '../../../api/receipts';
-import { Card, Field, FormPage, Notice } from '../../../components';
+import { Card, FormPage, Notice } from '../../../components';
 import ReceiptCard from '../../shared/receipts/ReceiptCard';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
+import ReasonField from '../handover/ReasonField';
 import AgentField from '../people/AgentField';
 
 function consequences({ status, instruction }) {
@@ -46,12 +47,7 @@ export default function ReassignReceipt({ navigation, route }) {
           <ReceiptCard receipt={receipt} />
           <Card>
             <AgentField label="New agent" orUnknown />
-            <Field
-              name="note"
-              label="Note"
-              hint="Say why. Agents never see this note."
-              multiline
-            />
+            <ReasonField />
           </Card>
           <Notice message={consequences(receipt)} />
         </>

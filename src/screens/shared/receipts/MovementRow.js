@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { inWords } from '../../../../rules/statuses';
+import { said } from '../../../../rules/statuses';
 import { StatusDot, Text } from '../../../components';
 import { space } from '../../../theme';
 import { joined, moment } from '../../../utils/format';
@@ -10,7 +10,7 @@ function factsOf(movement) {
   const { fromStatus, toStatus, note, location, userName } = movement;
   const corrected = note && fromStatus && fromStatus !== toStatus;
   return joined(
-    corrected && `Was ${inWords(fromStatus).toLowerCase()}`,
+    corrected && `Was ${said(fromStatus)}`,
     location && `Shelf ${location}`,
 
     userName && `By ${userName}`,
