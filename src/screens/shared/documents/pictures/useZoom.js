@@ -15,6 +15,7 @@ export function useZoom(sizes, onSwipe) {
     y: new Animated.Value(0),
   }));
   const view = useRef(WHOLE_PAGE);
+  const focus = useRef({ x: 0, y: 0 });
   const swiping = useRef(false);
   const [close, setClose] = useState(false);
 
@@ -35,12 +36,19 @@ export function useZoom(sizes, onSwipe) {
     show(zoomed(view.current, scale, point, sizes), { glide: true });
   }
 
+  // The pinch's own focal point is measured from the window in a browser.
+  function followFingers({ allTouches: [one, other = one] }) {
+    focus.current = { x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 };
+  }
+
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) => {
+    .onTouchesDown(followFingers)
+    .onTouchesMove(followFingers)
+    .onChange(({ scaleChange }) => {
       swiping.current = false;
       const scale = view.current.scale * scaleChange;
-      show(zoomed(view.current, scale, { x, y }, sizes));
+      show(zoomed(view.current, scale, focus.current, sizes));
     });
 
   const pan = Gesture.Pan()
