@@ -3,14 +3,14 @@ import { RECEIPT_COLUMNS } from '../../rules/lookup/feedRows';
 import { readReceiptSearch } from '../../rules/lookup/receiptSearch';
 import { readSerial } from '../../rules/serials/readSerial';
 import { RECEIPT_TABS } from '../../rules/statuses';
-import { useOffline } from '../store/connection';
 import {
   useFromPhone,
   useKnownReceipt,
+  useOfflineAsOf,
   useReceiptsOrPhone,
 } from '../store/lookup/hooks';
 import { receiptsIn, receiptWithTrackings } from '../store/lookup/searches';
-import { phoneCatalogue, useLookupIndex } from '../store/lookup/state';
+import { phoneCatalogue } from '../store/lookup/state';
 import { queryClient } from './cache';
 import { paths } from './paths';
 import { useList, useRecord } from './queries';
@@ -23,12 +23,6 @@ const EMAIL_CHECK_MS = 4000;
 const refetchInterval = ({ state }) =>
   state.data?.movements[0]?.email?.state === 'Queued' && EMAIL_CHECK_MS;
 
-/** When the phone's index was last whole, while it is all there is; else 0. */
-function useOfflineIndex() {
-  const offline = useOffline();
-  return useLookupIndex(state => (offline ? state.asOf : 0));
-}
-
 /** A list's row, or the index's, has no history, documents or instruction. */
 export const isWhole = receipt => receipt.instruction !== undefined;
 
@@ -37,7 +31,7 @@ export function useReceipt(id) {
   const known = useKnownReceipt(id);
   const url = paths.receipts(id);
   const query = useRecord({ type: 'receipt', id, url, known, refetchInterval });
-  const indexIsNewer = useOfflineIndex() > query.dataUpdatedAt;
+  const indexIsNewer = useOfflineAsOf() > query.dataUpdatedAt;
 
   const data = useMemo(() => {
     if (!query.data || !known || (isWhole(query.data) && !indexIsNewer)) {
@@ -111,7 +105,7 @@ export function useReceipts({ tab, q, statuses, agentId, order }) {
     oldestFirst: order === 'oldest',
   });
 
-  const counting = Boolean(useOfflineIndex() && tab);
+  const counting = Boolean(useOfflineAsOf() && tab);
   const onPhone = useFromPhone(
     useCallback(
       catalogue => counting && countsOnPhone(catalogue, q),

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { MAX_SCAN_LENGTH } from '../../../../rules/serials/readSerial';
 import { SearchField } from '../../../components';
-import { useIsAdmin } from '../../../store/session';
 import HandScans from '../scanning/HandScans';
 import ScanSheet from '../scanning/ScanSheet';
 
 /** A search field that scans. `onScan` answers as it does for ScanSheet. */
 export default function ReceiptSearch({ onScan, ...field }) {
   const [scanning, setScanning] = useState(false);
-  const isAdmin = useIsAdmin();
   return (
     <>
       <SearchField
@@ -17,7 +15,7 @@ export default function ReceiptSearch({ onScan, ...field }) {
         onScan={() => setScanning(true)}
         {...field}
       />
-      {isAdmin && !scanning && <HandScans onScan={onScan} />}
+      {!scanning && <HandScans onScan={onScan} />}
       {scanning && (
         <ScanSheet onScan={onScan} onClose={() => setScanning(false)} />
       )}
