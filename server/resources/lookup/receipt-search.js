@@ -1,10 +1,12 @@
 import { readReceiptSearch } from '../../../rules/lookup/receiptSearch.js';
+import { isPostgres } from '../../db/dialect.js';
 import { among } from '../../db/lists.js';
 import { FEW, fewContaining, holds, ifFew } from '../../db/trigrams.js';
 import { isAdmin, selectVisible } from '../../http/scope.js';
 
 // A shorter text is in so many of the warehouse's numbers that an agent's own receipts are fewer to read.
-const TELLING_LENGTH = 6;
+// That holds on SQLite only: PostgreSQL cannot fit a receipt's numbers into an index row.
+const TELLING_LENGTH = 5;
 
 const meetsAny = (db, ways) => eb =>
   eb.or(
@@ -38,7 +40,7 @@ function fewByIndex(db, { number, serial, tempCode }) {
 async function fewMatches(db, user, ways) {
   const isTelling = ({ serial, number, tempCode }) =>
     (serial ?? number ?? tempCode).length >= TELLING_LENGTH;
-  if (!isAdmin(user) && !ways.every(isTelling)) {
+  if (!isAdmin(user) && !isPostgres(db) && !ways.every(isTelling)) {
     return fewAmong(
       db,
       selectVisible(db, user, 'receipts').where(meetsAny(db, ways)),
