@@ -13,11 +13,11 @@ import {
 } from './http/errors.js';
 import { API_HEADERS } from './http/headers.js';
 import { MAX_BODY_KB, REQUEST_TIMEOUT_MS } from './http/limits.js';
-import { OPENAPI_OPTIONS } from './http/openapi.js';
 import { pages } from './http/pages.js';
 import { AJV_OPTIONS } from './http/validation.js';
 import { createJobRunner } from './jobs/runner.js';
 import { createMailer } from './mail/mailer.js';
+import { OPENAPI_OPTIONS } from './openapi/document.js';
 
 // The whole server, not yet listening. Background jobs start when it listens;
 // closing it closes the database.

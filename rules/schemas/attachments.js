@@ -1,8 +1,8 @@
 import { object } from 'yup';
 import { choice, recordId } from './fields.js';
 
-const PARENT_TYPES = ['receipt', 'invoice', 'deliveryNote', 'movement'];
-const KINDS = ['photo', 'signature', 'document'];
+export const PARENT_TYPES = ['receipt', 'invoice', 'deliveryNote', 'movement'];
+export const ATTACHMENT_KINDS = ['photo', 'signature', 'document'];
 
 export const attachmentSchema = object({
   id: recordId(),
@@ -10,7 +10,7 @@ export const attachmentSchema = object({
     'Say what kind of record the picture belongs to.',
   ),
   parentId: recordId().required('Say which record the picture belongs to.'),
-  kind: choice(KINDS)
+  kind: choice(ATTACHMENT_KINDS)
     .required('Say whether this is a photo, a signature or a document.')
     .test(
       'signature',

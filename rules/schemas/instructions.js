@@ -4,6 +4,7 @@ import { choice, dollars, longText, recordId, text } from './fields.js';
 import { listQuery } from './paging.js';
 
 export const MODES = ['air', 'ocean', 'ground'];
+export const INSTRUCTION_STATES = ['Open', 'Applied', 'Cancelled'];
 
 const CODES = new Set(COUNTRIES.map(({ code }) => code));
 
@@ -27,5 +28,5 @@ export const instructionSchema = object({
 
 export const instructionListSchema = listQuery({
   receiptId: recordId(),
-  state: choice(['Open', 'Applied', 'Cancelled']),
+  state: choice(INSTRUCTION_STATES),
 });

@@ -33,7 +33,9 @@ export const movementListSchema = listQuery({
   to: moment('23:59:59.999'),
 });
 
+export const EMAIL_STATES = ['Queued', 'Sent', 'Failed'];
+
 export const emailRequestListSchema = listQuery({
   movementId: recordId(),
-  state: choice(['Queued', 'Sent', 'Failed']),
+  state: choice(EMAIL_STATES),
 });

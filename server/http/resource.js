@@ -11,6 +11,7 @@ const NO_INPUT = object({});
 //   access    'public', 'signedIn', 'admin' or 'agent'
 //   summary   one line for /docs
 //   input     a yup schema for the query of a GET, or the body of a write
+//   answer    for /docs: a name in openapi/answers.js, or a file's media type
 //   run       (db, user, input, context) => the answer. Path parameters are in
 //             `input`. For a write, `db` is its transaction.
 //

@@ -15,23 +15,38 @@ const ownedThrough = (table, column) => (eb, agentId) =>
 
 const ownedDirectly = column => (eb, agentId) => eb(column, '=', agentId);
 
-const inHistory = column => (eb, agentId) =>
-  eb.exists(
-    eb
-      .selectFrom('movements as history')
-      .select('history.id')
-      .whereRef(`history.${column}`, '=', 'attachments.parentId')
-      .where(inner =>
-        ownedThrough('receipts', 'history.receiptId')(inner, agentId),
-      ),
-  );
+// The picture's movement, named by `column`, is in the history of one of the
+// agent's receipts, and whatever else that line `belongsWith` is theirs too.
+const inHistory =
+  (column, ...belongsWith) =>
+  (eb, agentId) =>
+    eb.exists(
+      eb
+        .selectFrom('movements as history')
+        .select('history.id')
+        .whereRef(`history.${column}`, '=', 'attachments.parentId')
+        .where(inner =>
+          inner.and(
+            [ownedThrough('receipts', 'history.receiptId'), ...belongsWith].map(
+              owned => owned(inner, agentId),
+            ),
+          ),
+        ),
+    );
 
 const ATTACHMENT_PARENTS = [
   ['receipt', ownedThrough('receipts', 'attachments.parentId')],
   ['invoice', ownedThrough('invoices', 'attachments.parentId')],
   ['deliveryNote', ownedThrough('deliveryNotes', 'attachments.parentId')],
   ['movement', inHistory('id')],
-  ['movement', inHistory('signedMovementId')],
+  // A note shows all of its agent's receipts, so it does not follow a reassigned one.
+  [
+    'movement',
+    inHistory(
+      'signedMovementId',
+      ownedThrough('deliveryNotes', 'history.deliveryNoteId'),
+    ),
+  ],
 ];
 
 // Which rows of each table belong to an agent. Any other table is staff's.

@@ -19,6 +19,7 @@ export const withStatus = (status, body) => new Answer(status, body);
 // A write runs in one transaction, with its idempotency key. Its options:
 //
 //   status       200 unless given; 204 when `run` answers nothing
+//   otherStatus  for /docs: one that `run` may choose instead, by withStatus
 //   upload       true for multipart: `input.file` is the file's Buffer
 //   prepare      (db, user, input, context) => the input for `run`. Slow work
 //                (files, pictures, hashes) goes here, before the transaction.

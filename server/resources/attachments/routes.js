@@ -26,6 +26,7 @@ const routes = resource('Attachments', {
     input: attachmentSchema,
     upload: true,
     status: 201,
+    answer: 'Attachment',
     prepare: storePicture,
     run: recordAttachment,
     ...SETTLING,
@@ -33,17 +34,20 @@ const routes = resource('Attachments', {
   'GET /attachments/:id': {
     access: 'signedIn',
     summary: 'Get an attachment, with `blurry` and `codes` once it is examined',
+    answer: 'Attachment',
     run: async (db, user, { id }) =>
       presentAttachment(user, await findAttachment(db, user, id)),
   },
   'GET /attachments/:id/file': {
     access: 'signedIn',
     summary: 'Download the JPEG',
+    answer: 'image/jpeg',
     run: pictureDownload('file'),
   },
   'GET /attachments/:id/thumbnail': {
     access: 'signedIn',
     summary: 'Download a small JPEG for lists',
+    answer: 'image/jpeg',
     run: pictureDownload('thumbnail'),
   },
   'DELETE /attachments/:id': {
@@ -58,16 +62,19 @@ const routes = resource('Attachments', {
     access: 'admin',
     summary: 'List who deleted which attachment',
     input: listQuery({ parentId: recordId() }),
+    answer: 'AttachmentDeletionList',
     run: listDeletions,
   },
   'GET /receipts/:id/documents.pdf': {
     access: 'signedIn',
     summary: "Download a receipt's attachments as one PDF",
+    answer: 'application/pdf',
     run: documentsDownload('receipt'),
   },
   'GET /invoices/:id/documents.pdf': {
     access: 'signedIn',
     summary: "Download an invoice's attachments as one PDF",
+    answer: 'application/pdf',
     run: documentsDownload('invoice'),
   },
 });

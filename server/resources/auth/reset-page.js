@@ -97,6 +97,7 @@ const routes = resource('Sign-in', {
     access: 'public',
     summary: 'The page that a reset link opens (HTML)',
     input: resetLinkSchema,
+    answer: 'text/html',
     run: showForm,
   },
   'POST /auth/reset': {
@@ -104,6 +105,7 @@ const routes = resource('Sign-in', {
     summary:
       "That page's form: sets the password and ends every session (HTML)",
     input: resetPasswordSchema,
+    answer: 'text/html',
     prepare: checkReset,
     run: submitForm,
   },

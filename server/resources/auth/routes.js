@@ -21,6 +21,7 @@ const routes = resource('Sign-in', {
     access: 'public',
     summary: 'Sign in with email and password',
     input: signInSchema,
+    answer: 'Session',
     prepare: checkCredentials,
     run: signIn,
   },
@@ -28,6 +29,7 @@ const routes = resource('Sign-in', {
     access: 'public',
     summary: 'Get a new access token',
     input: refreshSchema,
+    answer: 'Session',
     run: refreshSession,
   },
   'POST /auth/logout': {

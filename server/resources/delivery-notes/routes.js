@@ -14,11 +14,13 @@ export default resource('Delivery notes', {
     access: 'admin',
     summary: 'List delivery notes, newest first',
     input: noteListSchema,
+    answer: 'DeliveryNoteList',
     run: listNotes,
   },
   'GET /delivery-notes/:id': {
     access: 'admin',
     summary: 'Read a note, with its receipts, movements and attachments',
+    answer: 'DeliveryNoteDetail',
     run: getNote,
   },
   'POST /delivery-notes': {
@@ -26,12 +28,14 @@ export default resource('Delivery notes', {
     summary: "Draft a note for one agent's Shipped receipts",
     input: newNoteSchema,
     status: 201,
+    answer: 'DeliveryNoteDetail',
     run: createNote,
   },
   'PATCH /delivery-notes/:id': {
     access: 'admin',
     summary: 'Replace the receipts of a Draft',
     input: noteEditSchema,
+    answer: 'DeliveryNoteDetail',
     run: editNote,
   },
   'POST /delivery-notes/:id/sign': {
@@ -40,6 +44,7 @@ export default resource('Delivery notes', {
     description:
       'Upload the signature for a new movement id first, then send that movementId and the signer. With fromReceiptIds, a draft that was edited meanwhile answers 409.',
     input: noteStepSchema,
+    answer: 'DeliveryNoteDetail',
     run: signNote,
   },
   'POST /delivery-notes/:id/deliver': {
@@ -48,6 +53,7 @@ export default resource('Delivery notes', {
     description:
       'A Draft is signed in the same step, and needs a signature and a signer.',
     input: noteStepSchema,
+    answer: 'DeliveryNoteDetail',
     run: deliverNote,
   },
 });

@@ -13,16 +13,19 @@ const routes = resource('Email', {
     access: 'admin',
     summary: 'List emails, newest first',
     input: emailRequestListSchema,
+    answer: 'EmailRequestList',
     run: listEmailRequests,
   },
   'GET /email-requests/:id': {
     access: 'admin',
     summary: 'Read the state of an email',
+    answer: 'EmailRequest',
     run: getEmailRequest,
   },
   'POST /email-requests/:id/resend': {
     access: 'admin',
     summary: 'Queue a Failed email again',
+    answer: 'EmailRequest',
     run: resendEmail,
   },
 });

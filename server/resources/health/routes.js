@@ -13,6 +13,7 @@ export default resource('Server', {
   'GET /health': {
     access: 'public',
     summary: 'Answers 200 when the server and its database are ready',
+    answer: 'Health',
     run: checkHealth,
   },
 });

@@ -14,11 +14,13 @@ export default resource('Instructions', {
     access: 'signedIn',
     summary: 'List shipping instructions, newest first',
     input: instructionListSchema,
+    answer: 'InstructionList',
     run: listInstructions,
   },
   'GET /instructions/:id': {
     access: 'signedIn',
     summary: 'Read a shipping instruction',
+    answer: 'Instruction',
     run: getInstruction,
   },
   'POST /instructions': {
@@ -28,6 +30,7 @@ export default resource('Instructions', {
       'Only while the receipt is Received or InstructionGiven. Cancels its last instruction and emails the staff. The country is its ISO 3166 two-letter code.',
     input: instructionSchema,
     status: 201,
+    answer: 'Instruction',
     run: giveInstruction,
   },
 });

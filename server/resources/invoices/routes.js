@@ -17,11 +17,13 @@ export default resource('Invoices', {
     description:
       "`balance` is what is open on all of the agent's invoices, or with no agent the whole warehouse's, whatever `q` and the page.",
     input: invoiceListSchema,
+    answer: 'InvoiceList',
     run: listInvoices,
   },
   'GET /invoices/:id': {
     access: 'signedIn',
     summary: 'Read an invoice with its payments and attachments',
+    answer: 'InvoiceDetail',
     run: getInvoice,
   },
   'POST /invoices': {
@@ -30,6 +32,7 @@ export default resource('Invoices', {
     description: 'Each line is rounded half up to a cent before it is added.',
     input: newInvoiceSchema,
     status: 201,
+    answer: 'Invoice',
     run: createInvoice,
   },
   'PATCH /invoices/:id': {
@@ -38,11 +41,13 @@ export default resource('Invoices', {
     description:
       'The total cannot go below what has been paid, and the agent changes only while nothing has been.',
     input: invoiceEditSchema,
+    answer: 'Invoice',
     run: editInvoice,
   },
   'POST /invoices/:id/void': {
     access: 'admin',
     summary: 'Void an invoice on which nothing is paid',
+    answer: 'Invoice',
     run: voidInvoice,
   },
   'POST /invoices/:invoiceId/payments': {
@@ -51,6 +56,7 @@ export default resource('Invoices', {
     description: 'Answers 422 if paid would pass the total.',
     input: paymentSchema,
     status: 201,
+    answer: 'Payment',
     run: recordPayment,
   },
   'POST /invoices/:invoiceId/payments/:paymentId/reverse': {
@@ -60,6 +66,7 @@ export default resource('Invoices', {
       'Answers the reversal: a payment of the opposite amount, whose `reversesId` names the first.',
     input: reversalSchema,
     status: 201,
+    answer: 'Payment',
     run: reversePayment,
   },
 });

@@ -9,6 +9,7 @@ export default resource('Movements', {
     description:
       '`from` and `to` are inclusive: ISO times, or whole days by UTC.',
     input: movementListSchema,
+    answer: 'MovementList',
     run: listMovements,
   },
 });

@@ -19,12 +19,14 @@ export default resource('Receipts', {
     description:
       '`status` takes several, with commas. With `tab`, the answer also counts both tabs.',
     input: receiptListSchema,
+    answer: 'ReceiptList',
     run: listReceipts,
   },
   'GET /receipts/:id': {
     access: 'signedIn',
     summary:
       'Read a receipt with its trackings, movements, attachments and instruction',
+    answer: 'ReceiptDetail',
     run: getReceipt,
   },
   'POST /receipts': {
@@ -32,12 +34,14 @@ export default resource('Receipts', {
     summary: 'Register a receipt',
     input: newReceiptSchema,
     status: 201,
+    answer: 'ReceiptDetail',
     run: createReceipt,
   },
   'PATCH /receipts/:id': {
     access: 'admin',
     summary: "Edit a receipt's details; trackingIds replaces its trackings",
     input: receiptEditSchema,
+    answer: 'ReceiptDetail',
     run: editReceipt,
   },
   'POST /receipts/:id/transition': {
@@ -46,6 +50,7 @@ export default resource('Receipts', {
     description:
       'Received and Delivered need a signer, and a signature uploaded for movementId. Located needs a location. A step outside the normal flow needs a note. Answers 409 with the current receipt if it is no longer in fromStatus.',
     input: transitionSchema,
+    answer: 'ReceiptDetail',
     run: transitionReceipt,
   },
   'POST /receipts/:id/reassign': {
@@ -54,6 +59,7 @@ export default resource('Receipts', {
     description:
       'An InstructionGiven receipt goes back to Received. A Packed one leaves its dispatch.',
     input: reassignSchema,
+    answer: 'ReceiptDetail',
     run: reassignReceipt,
   },
 });

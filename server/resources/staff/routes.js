@@ -19,11 +19,13 @@ export default resource('Staff', {
     access: 'admin',
     summary: 'List administrators',
     input: listQuery(),
+    answer: 'StaffList',
     run: listStaff,
   },
   'GET /staff/:id': {
     access: 'admin',
     summary: 'Read an administrator',
+    answer: 'Staff',
     run: getStaff,
   },
   'POST /staff': {
@@ -33,6 +35,7 @@ export default resource('Staff', {
       'Without a password, the answer holds a temporaryPassword, once.',
     input: newStaffSchema,
     status: 201,
+    answer: 'StaffWithPassword',
     prepare: withPasswordHash,
     run: createStaff,
   },
@@ -40,6 +43,7 @@ export default resource('Staff', {
     access: 'admin',
     summary: 'Edit, deactivate or reactivate an administrator',
     input: staffEditSchema,
+    answer: 'Staff',
     run: editStaff,
   },
   'POST /staff/:id/password': {
@@ -47,6 +51,7 @@ export default resource('Staff', {
     summary:
       "Set or generate an administrator's password, and end their sessions",
     input: issuePasswordSchema,
+    answer: 'StaffWithPassword',
     prepare: withPasswordHash,
     run: issueStaffPassword,
   },

@@ -1,24 +1,12 @@
 import { convertSchema } from '@sodaru/yup-to-json-schema';
+import { ANSWERS } from './answers.js';
+import { named } from './shapes.js';
 
 const WHO = {
   public: 'Anyone.',
   signedIn: 'Any signed-in user. An agent receives only their own records.',
   admin: 'Administrators only.',
   agent: 'Agents only.',
-};
-
-const REFUSAL = {
-  description: 'A refusal',
-  type: 'object',
-  properties: {
-    code: { type: 'string' },
-    message: { type: 'string', description: 'A sentence for the user' },
-    fields: { type: 'object', additionalProperties: { type: 'string' } },
-    current: {
-      type: 'object',
-      description: 'The record as it is now, on a 409',
-    },
-  },
 };
 
 const WRITE_HEADERS = {
@@ -61,6 +49,27 @@ function inputOf(method, { input, upload, access, transaction }) {
   };
 }
 
+const isMediaType = answer => answer.includes('/');
+
+function responseOf(answer) {
+  if (!answer) {
+    return { description: 'Done', type: 'null' };
+  }
+  const content = isMediaType(answer)
+    ? { [answer]: { schema: { type: 'string', format: 'binary' } } }
+    : { 'application/json': { schema: named(answer) } };
+  return { description: answer, content };
+}
+
+function responsesOf({ status = 200, otherStatus, answer }) {
+  return {
+    [status]: responseOf(answer),
+    ...(otherStatus && { [otherStatus]: responseOf(answer) }),
+    // A page explains its refusal as a page.
+    '4xx': responseOf(answer === 'text/html' ? answer : 'Refusal'),
+  };
+}
+
 function describe({ url, schema, route: { method, config } }) {
   const route = config?.route;
   if (!route) {
@@ -75,10 +84,7 @@ function describe({ url, schema, route: { method, config } }) {
       security: route.access === 'public' ? [] : [{ accessToken: [] }],
       'x-access': route.access,
       ...inputOf(method, route),
-      response: {
-        [route.status ?? 200]: { description: 'Done' },
-        '4xx': REFUSAL,
-      },
+      response: responsesOf(route),
     },
   };
 }
@@ -93,6 +99,7 @@ export const OPENAPI_OPTIONS = {
         'Lists answer `{ items, nextCursor }`. Times are ISO 8601, and money is in US dollars.',
     },
     components: {
+      schemas: ANSWERS,
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
     },
   },

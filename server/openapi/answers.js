@@ -1,0 +1,35 @@
+import { ACCOUNTS } from './accounts.js';
+import { INVOICES } from './invoices.js';
+import { RECEIPTS } from './receipts.js';
+import { noted, oneOf, record, text } from './shapes.js';
+import { SHIPPING } from './shipping.js';
+import { TRACKINGS } from './trackings.js';
+
+const Refusal = record(
+  { code: text, message: noted(text, 'A sentence for the user') },
+  {
+    optional: {
+      fields: {
+        type: 'object',
+        additionalProperties: text,
+        description: 'A sentence for each field at fault',
+      },
+      current: {
+        type: 'object',
+        description: 'The record as it is now, on a 409',
+      },
+    },
+  },
+);
+
+// What routes name as their `answer`. These only document: no request waits on
+// them, and the tests hold every route's real answers to them.
+export const ANSWERS = {
+  ...ACCOUNTS,
+  ...RECEIPTS,
+  ...TRACKINGS,
+  ...SHIPPING,
+  ...INVOICES,
+  Health: record({ status: oneOf(['ok']) }),
+  Refusal,
+};
