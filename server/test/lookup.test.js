@@ -166,7 +166,7 @@ test('receipts are searched by their number, a tracking number or both', async t
   );
 });
 
-test('a search with very many matches counts them all', async t => {
+test('an agent with very many receipts finds their own, and all are counted', async t => {
   const { admin, addAgent, db } = await warehouseFor(t);
   const agent = await addAgent();
   await db.transaction().execute(async trx => {
@@ -174,6 +174,11 @@ test('a search with very many matches counts them all', async t => {
       await plantReceipt(trx, { agentId: agent.id, searchText: UPS });
     }
   });
+  const { number } = await receiptWith(admin, [FEDEX], { agentId: agent.id });
+  await receiptWith(admin, [`BOX${FEDEX}`]);
+  for (const q of [FEDEX_SCAN, FEDEX.slice(0, 4), `${number} ${FEDEX}`]) {
+    assert.deepEqual(await searched(agent, q), [number], q);
+  }
   for (const caller of [agent, admin]) {
     const { counts } = await ok(
       caller.get('/receipts', { tab: 'shipped', q: UPS }),

@@ -36,15 +36,24 @@ function fewByIndex(db, { number, serial, tempCode }) {
     : fewContaining(db, 'receipts', 'number', number);
 }
 
-// The receipts that match, or null when there are many.
+const isTelling = ({ serial, number, tempCode }) =>
+  (serial ?? number ?? tempCode).length >= TELLING_LENGTH;
+
+// The receipts that match, or null when it is as quick to test each receipt in turn.
 async function fewMatches(db, user, ways) {
-  const isTelling = ({ serial, number, tempCode }) =>
-    (serial ?? number ?? tempCode).length >= TELLING_LENGTH;
-  if (!isAdmin(user) && !isPostgres(db) && !ways.every(isTelling)) {
-    return fewAmong(
-      db,
-      selectVisible(db, user, 'receipts').where(meetsAny(db, ways)),
-    );
+  if (!isAdmin(user)) {
+    const own = selectVisible(db, user, 'receipts');
+    const hasMany = await own
+      .select('receipts.seq')
+      .limit(1)
+      .offset(FEW)
+      .executeTakeFirst();
+    if (!hasMany) {
+      return null;
+    }
+    if (!isPostgres(db) && !ways.every(isTelling)) {
+      return fewAmong(db, own.where(meetsAny(db, ways)));
+    }
   }
   const candidates = [];
   for (const way of ways) {
