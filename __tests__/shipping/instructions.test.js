@@ -51,6 +51,21 @@ test('the form names what is missing, and a new instruction starts from the last
   ]);
 });
 
+test('sent again after a lost answer, it is given once', async () => {
+  const { agent } = await openForm();
+  await fillForm();
+  await server.setSwitches({ loseAnswer: 1 });
+  await press('Send instruction');
+  await see(/This needs the server/);
+
+  await setConnected(true);
+  await press('Send instruction');
+  await gone('Send instruction');
+  expect((await agent.get('/instructions')).items).toMatchObject([
+    { city: 'Lima', state: 'Open' },
+  ]);
+});
+
 test('offline it is kept, not queued, and a refusal keeps it too', async () => {
   const { agent, receipt } = await openForm();
   await setConnected(false);
