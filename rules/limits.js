@@ -1,6 +1,7 @@
 export const MAX_WEIGHT_LB = 10_000;
 export const MAX_PIECES = 999;
 export const MAX_SIDE_IN = 1200;
+export const MAX_TRACKINGS = 200;
 export const MAX_DOLLARS = 10_000_000;
 
 export const MAX_NAME_LENGTH = 120;

@@ -1,4 +1,6 @@
 import { Piscina } from 'piscina';
+import { MAX_WAITING_TASKS } from './http/limits.js';
+import { tooOften } from './http/refusals/general.js';
 
 const TASK_TIMEOUT_MS = 60_000;
 
@@ -13,9 +15,13 @@ const pool = new Piscina({
 });
 
 /** Calls the function that a module exports as `name`, off the main thread. */
-export const inWorker = (moduleUrl, name, input) =>
-  pool.run(input, {
+export async function inWorker(moduleUrl, name, input) {
+  if (pool.queueSize >= MAX_WAITING_TASKS) {
+    throw tooOften('documents and pictures at once', 5);
+  }
+  return pool.run(input, {
     filename: moduleUrl.href,
     name,
     signal: AbortSignal.timeout(TASK_TIMEOUT_MS),
   });
+}

@@ -15,4 +15,6 @@ export const editOf = fields =>
     ),
   );
 
-export const flag = () => boolean().typeError('Choose yes or no.');
+const YES_OR_NO = 'Choose yes or no.';
+
+export const flag = () => boolean().typeError(YES_OR_NO).nonNullable(YES_OR_NO);

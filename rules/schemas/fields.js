@@ -41,8 +41,14 @@ export const newPassword = () =>
     `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   );
 
+// Of any version: yup's own check knows none after 5.
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 export const recordId = () =>
-  text().lowercase().uuid('That is not the id of a record.');
+  text()
+    .lowercase()
+    .matches(UUID, 'That is not the id of a record.')
+    .meta({ jsonSchema: { format: 'uuid' } });
 
 /** One of an enum's spellings, in any case. */
 export const choice = values =>

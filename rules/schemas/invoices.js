@@ -27,7 +27,7 @@ const linePrice = object({
 });
 
 /** A line's quantity and price as numbers, or null until both can be read. */
-export function pricedLine(line) {
+function pricedLine(line) {
   const price = { qty: line?.qty, unitPrice: line?.unitPrice };
   return linePrice.isValidSync(price) ? linePrice.cast(price) : null;
 }

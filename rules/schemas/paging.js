@@ -6,14 +6,14 @@ const MAX_PAGE_SIZE = 200;
 const MAX_CURSOR_LENGTH = 400;
 
 /** The query of a list: its own filters, plus `limit` and `cursor`. */
-export function listQuery(filters = {}, { maxLimit = MAX_PAGE_SIZE } = {}) {
-  const range = `Ask for 1 to ${maxLimit} records at a time.`;
+export function listQuery(filters = {}) {
+  const range = `Ask for 1 to ${MAX_PAGE_SIZE} records at a time.`;
   return object({
     ...filters,
     limit: wholeNumber()
       .transform(limit => limit ?? PAGE_SIZE)
       .min(1, range)
-      .max(maxLimit, range)
+      .max(MAX_PAGE_SIZE, range)
       .default(PAGE_SIZE),
     cursor: text(MAX_CURSOR_LENGTH),
   });

@@ -1,5 +1,10 @@
 import { array, number, object } from 'yup';
-import { MAX_PIECES, MAX_SIDE_IN, MAX_WEIGHT_LB } from '../limits.js';
+import {
+  MAX_PIECES,
+  MAX_SIDE_IN,
+  MAX_TRACKINGS,
+  MAX_WEIGHT_LB,
+} from '../limits.js';
 import { MAX_SCAN_LENGTH } from '../serials/readSerial.js';
 import { RECEIPT_STATUSES, RECEIPT_TABS } from '../statuses.js';
 import { choices } from './choices.js';
@@ -14,9 +19,10 @@ import {
 } from './fields.js';
 import { listQuery } from './paging.js';
 
-const MAX_TRACKINGS = 200;
 const SIDES = ['lengthIn', 'widthIn', 'heightIn'];
 const PIECES = `Enter 1 to ${MAX_PIECES} pieces.`;
+
+export const TOO_MANY_TRACKINGS = `A receipt holds at most ${MAX_TRACKINGS} trackings.`;
 
 const side = () =>
   decimal()
@@ -35,7 +41,7 @@ const details = {
   widthIn: side(),
   heightIn: side(),
   trackingIds: array(recordId().required('Choose a tracking.'))
-    .max(MAX_TRACKINGS, `A receipt holds at most ${MAX_TRACKINGS} trackings.`)
+    .max(MAX_TRACKINGS, TOO_MANY_TRACKINGS)
     .nullable(),
 };
 
@@ -54,7 +60,7 @@ export const newReceiptSchema = object({
   id: recordId(),
   tempCode: text()
     .uppercase()
-    .matches(/^NEW-[A-Z\d]{4,8}$/, 'A temporary code looks like NEW-7K2Q.'),
+    .matches(/^NEW-[A-Z\d]{4}$/, 'A temporary code looks like NEW-7K2Q.'),
   agentId: agentId(),
   ...details,
 }).test('sides', (receipt, { createError }) => {

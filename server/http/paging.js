@@ -59,3 +59,7 @@ export const whereGiven = filters => query =>
       value == null ? narrowed : narrowed.where(column, '=', value),
     query,
   );
+
+// For `.$call()`: a filter such as "Open,Closed", if it was given.
+export const whereAnyOf = (column, filter) => query =>
+  filter ? query.where(column, 'in', filter.split(',')) : query;

@@ -3,7 +3,8 @@ import { ValidationError } from 'yup';
 import { MAX_ARRAY_LENGTH, MAX_TEXT_LENGTH } from './limits.js';
 import { invalid, malformed } from './refusals/general.js';
 
-const SCALAR = { maxLength: MAX_TEXT_LENGTH, pattern: '^[^\\u0000]*$' };
+// PostgreSQL stores no NUL, and neither database half of a surrogate pair.
+const SCALAR = { maxLength: MAX_TEXT_LENGTH, pattern: '^[^\\u0000\\p{Cs}]*$' };
 
 // Only the outline of a JSON schema: which keys exist, how deep and how long.
 // Values stay loose, because yup reads "12,5" and words the messages.

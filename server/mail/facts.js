@@ -1,3 +1,5 @@
+import { withAgent } from '../resources/agents/summary.js';
+
 const rowOf = (db, table, id) =>
   id &&
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
@@ -14,9 +16,7 @@ const trackingsOn = (db, receiptId) =>
 const instructionWithAgent = (db, id) =>
   db
     .selectFrom('instructions')
-    .innerJoin('agents', 'agents.id', 'instructions.agentId')
-    .selectAll('instructions')
-    .select(['agents.name as agentName', 'agents.code as agentCode'])
+    .$call(withAgent('instructions'))
     .where('instructions.id', '=', id)
     .executeTakeFirst();
 

@@ -1,3 +1,4 @@
+import { countryName } from '../../rules/countries.js';
 import { inDollars, toDollars } from '../../rules/money.js';
 import { inWords } from '../../rules/statuses.js';
 
@@ -12,10 +13,7 @@ const MOMENT = {
 
 const moment = at => new Date(at).toLocaleString('en-US', MOMENT);
 
-const dollars = cents => cents && inDollars(toDollars(cents));
-
-const countryName = code =>
-  new Intl.DisplayNames('en', { type: 'region' }).of(code);
+const dollars = cents => (cents ? inDollars(toDollars(cents)) : null);
 
 const cargoFacts = ({ receipt, trackings }) => [
   ['Receipt', receipt.number],

@@ -1,10 +1,10 @@
 import disk from 'node:fs/promises';
-import { inWords } from '../../../rules/statuses.js';
+import { inWords, said } from '../../../rules/statuses.js';
 import { noDocuments } from '../../http/refusals/pictures.js';
 import { sendPdf } from '../../pdf/send.js';
 import { inWorker } from '../../workers.js';
 import { filesOf } from './files.js';
-import { findParent, nounFor } from './parents.js';
+import { findParent } from './parents.js';
 import { findAttachment, pagesOf } from './queries.js';
 
 const DOCUMENTS = new URL('../../pdf/documents.js', import.meta.url);
@@ -35,7 +35,7 @@ export const documentsDownload = parentType =>
     const { number } = await findParent(db, user, parentType, id);
     const pages = await pagesOf(db, user, parentType, [id]);
     if (pages.length === 0) {
-      throw noDocuments(nounFor(parentType));
+      throw noDocuments(said(parentType));
     }
     const pdf = await inWorker(DOCUMENTS, 'drawDocuments', {
       title: `${inWords(parentType)} ${number}`,

@@ -1,4 +1,5 @@
 import { MAX_ATTACHMENTS } from '../../../rules/limits.js';
+import { said } from '../../../rules/statuses.js';
 import { happenedAt } from '../../clock.js';
 import { insertRecord } from '../../db/records.js';
 import { wrongRole } from '../../http/refusals/general.js';
@@ -10,9 +11,10 @@ import { isAdmin } from '../../http/scope.js';
 import { EXAMINATION } from '../../jobs/examination.js';
 import { enqueueJob } from '../../jobs/runner.js';
 import { acceptPhoto, acceptSignature } from '../../pictures/accept.js';
+import { isRecorded } from '../movements/record.js';
 import { lockKeys } from '../trackings/locks.js';
 import { filesOf } from './files.js';
-import { findParent, nounFor } from './parents.js';
+import { findParent } from './parents.js';
 import { presentAttachment } from './queries.js';
 
 const OPEN_TO_AGENTS = ['receipt', 'invoice'];
@@ -37,17 +39,6 @@ export async function storePicture(db, user, { file, ...fields }, { app }) {
   return { ...fields, fileKey: await filesOf(app).write(await accept(file)) };
 }
 
-async function refuseLateSignature(trx, movementId) {
-  const movement = await trx
-    .selectFrom('movements')
-    .select('id')
-    .where('id', '=', movementId)
-    .executeTakeFirst();
-  if (movement) {
-    throw alreadySigned();
-  }
-}
-
 /** Racing uploads count in turn, each seeing those that were committed. */
 async function refuseOneTooMany(trx, { parentType, parentId }) {
   await lockKeys(trx, [parentId]);
@@ -57,7 +48,7 @@ async function refuseOneTooMany(trx, { parentType, parentId }) {
     .where(eb => eb.and({ parentType, parentId }))
     .execute();
   if (attachments.length > MAX_ATTACHMENTS) {
-    throw attachmentsFull(nounFor(parentType));
+    throw attachmentsFull(said(parentType));
   }
 }
 
@@ -72,10 +63,10 @@ export async function recordAttachment(trx, user, picture) {
     createdAt: happenedAt(user),
   });
   await refuseOneTooMany(trx, row);
-  if (isSignature) {
-    await refuseLateSignature(trx, row.parentId);
-  } else {
+  if (!isSignature) {
     await enqueueJob(trx, EXAMINATION, row.id);
+  } else if (await isRecorded(trx, row.parentId)) {
+    throw alreadySigned();
   }
   return presentAttachment(user, row);
 }

@@ -1,17 +1,14 @@
 import { among } from '../../db/lists.js';
-import { pageOf } from '../../http/paging.js';
+import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
+import { agentOf, withAgent } from '../agents/summary.js';
 import { attachmentsOf } from '../attachments/queries.js';
-import { presentMovements, selectMovements } from '../movements/view.js';
+import { historyOf } from '../movements/view.js';
 import { presentReceipt, selectReceipts } from '../receipts/view.js';
 import { lockRows } from '../trackings/locks.js';
 
 const selectNotes = db =>
-  db
-    .selectFrom('deliveryNotes')
-    .innerJoin('agents', 'agents.id', 'deliveryNotes.agentId')
-    .selectAll('deliveryNotes')
-    .select(['agents.code as agentCode', 'agents.name as agentName']);
+  db.selectFrom('deliveryNotes').$call(withAgent('deliveryNotes'));
 
 async function presentNotes(db, rows) {
   const receiptIds = new Map(rows.map(({ id }) => [id, []]));
@@ -28,7 +25,7 @@ async function presentNotes(db, rows) {
     id: row.id,
     number: row.number,
     agentId: row.agentId,
-    agent: { id: row.agentId, code: row.agentCode, name: row.agentName },
+    agent: agentOf(row),
     receiptIds: receiptIds.get(row.id),
     status: row.status,
     signerName: row.signerName,
@@ -37,9 +34,7 @@ async function presentNotes(db, rows) {
 }
 
 export function listNotes(db, user, { status, ...page }) {
-  const query = selectNotes(db).$if(Boolean(status), all =>
-    all.where('status', 'in', status.split(',')),
-  );
+  const query = selectNotes(db).$call(whereAnyOf('status', status));
   return pageOf(query, page, {
     by: ['deliveryNotes.seq'],
     present: rows => presentNotes(db, rows),
@@ -78,16 +73,11 @@ export const receiptsWithIds = (db, user, ids) =>
 export async function getNote(db, user, { id }) {
   const note = await findNote(db, id);
   const receipts = await receiptsWithIds(db, user, note.receiptIds);
-  const ownMovements = await selectMovements(db, user)
-    .where('movements.deliveryNoteId', '=', id)
-    .where('movements.receiptId', 'is', null)
-    .orderBy('movements.seq', 'desc')
-    .execute();
   const attachments = await attachmentsOf(db, user, 'deliveryNote', [id]);
   return {
     ...note,
     receipts: receipts.map(row => presentReceipt(user, row)),
-    movements: await presentMovements(db, user, ownMovements),
+    movements: await historyOf(db, user, 'deliveryNoteId', id),
     attachments: attachments.get(id),
   };
 }

@@ -1,6 +1,6 @@
-import { pageOf } from '../../http/paging.js';
+import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
-import { presentMovements, selectMovements } from '../movements/view.js';
+import { historyOf } from '../movements/view.js';
 import { presentReceipt, selectReceipts } from '../receipts/view.js';
 import { lockRows } from '../trackings/locks.js';
 
@@ -29,9 +29,7 @@ const presentDispatch = row => ({
 });
 
 export function listDispatches(db, user, { status, ...page }) {
-  const query = selectDispatches(db).$if(Boolean(status), all =>
-    all.where('status', 'in', status.split(',')),
-  );
+  const query = selectDispatches(db).$call(whereAnyOf('status', status));
   return pageOf(query, page, {
     by: ['seq'],
     present: rows => rows.map(presentDispatch),
@@ -62,14 +60,9 @@ export const receiptsIn = (db, user, dispatchId) =>
 export async function getDispatch(db, user, { id }) {
   const dispatch = await findDispatch(db, id);
   const receipts = await receiptsIn(db, user, id);
-  const reopenings = await selectMovements(db, user)
-    .where('movements.dispatchId', '=', id)
-    .where('movements.receiptId', 'is', null)
-    .orderBy('movements.seq', 'desc')
-    .execute();
   return {
     ...dispatch,
     receipts: receipts.map(row => presentReceipt(user, row)),
-    movements: await presentMovements(db, user, reopenings),
+    movements: await historyOf(db, user, 'dispatchId', id),
   };
 }

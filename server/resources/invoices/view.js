@@ -5,20 +5,18 @@ import { among } from '../../db/lists.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible } from '../../http/scope.js';
+import { agentOf, withAgent } from '../agents/summary.js';
 import { attachmentsOf } from '../attachments/queries.js';
 import { lockRows } from '../trackings/locks.js';
 
 const selectInvoices = (db, user) =>
-  selectVisible(db, user, 'invoices')
-    .innerJoin('agents', 'agents.id', 'invoices.agentId')
-    .selectAll('invoices')
-    .select(['agents.code as agentCode', 'agents.name as agentName']);
+  selectVisible(db, user, 'invoices').$call(withAgent('invoices'));
 
 const presentInvoice = (row, lines) => ({
   id: row.id,
   number: row.number,
   agentId: row.agentId,
-  agent: { id: row.agentId, code: row.agentCode, name: row.agentName },
+  agent: agentOf(row),
   date: row.date,
   lines,
   total: toDollars(row.totalCents),

@@ -4,16 +4,11 @@ import { precompiled } from '../../db/precompiled.js';
 import { idTaken } from '../../http/refusals/general.js';
 import { queueEmail } from '../email-requests/queue.js';
 
+// prettier-ignore
 const COLUMNS = [
-  ...['id', 'type', 'fromStatus', 'toStatus', 'userId', 'at', 'recordedAt'],
-  ...[
-    'receiptId',
-    'trackingId',
-    'dispatchId',
-    'deliveryNoteId',
-    'instructionId',
-  ],
-  ...['signedMovementId', 'note', 'signer', 'location', 'lat', 'lon'],
+  'id', 'type', 'fromStatus', 'toStatus', 'userId', 'at', 'recordedAt',
+  'receiptId', 'trackingId', 'dispatchId', 'deliveryNoteId', 'instructionId',
+  'signedMovementId', 'note', 'signer', 'location', 'lat', 'lon',
 ];
 
 const insertMovement = precompiled((db, slot) =>
@@ -23,6 +18,15 @@ const insertMovement = precompiled((db, slot) =>
     .onConflict(conflict => conflict.column('id').doNothing())
     .returning('id'),
 );
+
+export const isRecorded = async (db, id) =>
+  Boolean(
+    await db
+      .selectFrom('movements')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
 
 // Adds one line to the log, and answers its id. With `email`
 // ({ template, agentId }), also queues that email. A receipt's status changes

@@ -4,6 +4,7 @@ import {
   signerNeeded,
 } from '../../http/refusals/receipts.js';
 import { hasSignature } from '../attachments/signatures.js';
+import { isRecorded } from './record.js';
 
 // Refuses a hand-over unless it has a signer, and a signature uploaded for a
 // movement that has not happened yet.
@@ -14,12 +15,7 @@ export async function requireSignature(trx, user, { movementId, signer }) {
   if (!signer) {
     throw signerNeeded();
   }
-  const used = await trx
-    .selectFrom('movements')
-    .select('id')
-    .where('id', '=', movementId)
-    .executeTakeFirst();
-  if (used) {
+  if (await isRecorded(trx, movementId)) {
     throw signatureUsed();
   }
 }

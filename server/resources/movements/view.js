@@ -70,11 +70,14 @@ export async function presentMovements(db, user, rows) {
   );
 }
 
-// One record's movements, by `receiptId`, `trackingId` or `deliveryNoteId`.
-// Newest first by arrival, which no phone's wrong clock can shuffle.
+// One record's movements, newest first by arrival, which no phone's wrong clock
+// can shuffle. A dispatch's or a note's are its own, without its receipts'.
 export async function historyOf(db, user, column, id) {
   const rows = await selectMovements(db, user)
     .where(`movements.${column}`, '=', id)
+    .$if(column !== 'receiptId', all =>
+      all.where('movements.receiptId', 'is', null),
+    )
     .orderBy('movements.seq', 'desc')
     .execute();
   return presentMovements(db, user, rows);

@@ -1,5 +1,5 @@
 import { among } from '../../db/lists.js';
-import { pageOf, whereGiven } from '../../http/paging.js';
+import { pageOf, whereAnyOf, whereGiven } from '../../http/paging.js';
 import { selectVisible } from '../../http/scope.js';
 import { matchingReceipts } from '../lookup/receipt-search.js';
 import { presentReceipt, selectReceipts } from './view.js';
@@ -9,7 +9,7 @@ export async function listReceipts(db, user, input) {
   const matches = q && (await matchingReceipts(db, user, q));
   const receipts = selectVisible(db, user, 'receipts')
     .$call(whereGiven({ agentId }))
-    .$if(Boolean(status), all => all.where('status', 'in', status.split(',')))
+    .$call(whereAnyOf('status', status))
     .$if(Boolean(matches), all => all.where(matches));
 
   // The page is chosen from the indexes alone. With the agents joined in,

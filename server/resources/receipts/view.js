@@ -1,12 +1,9 @@
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
+import { agentOf, withAgent } from '../agents/summary.js';
 
-// Receipts with their agent's code and name, as presentReceipt needs them.
 export const selectReceipts = (db, user) =>
-  selectVisible(db, user, 'receipts')
-    .innerJoin('agents', 'agents.id', 'receipts.agentId')
-    .selectAll('receipts')
-    .select(['agents.code as agentCode', 'agents.name as agentName']);
+  selectVisible(db, user, 'receipts').$call(withAgent('receipts'));
 
 export const findReceipt = (db, user, id) =>
   selectReceipts(db, user)
@@ -18,7 +15,7 @@ export const presentReceipt = (user, row) => ({
   number: row.number,
   tempCode: row.tempCode,
   agentId: row.agentId,
-  agent: { id: row.agentId, code: row.agentCode, name: row.agentName },
+  agent: agentOf(row),
   shipperName: row.shipperName,
   description: row.description,
   pieces: row.pieces,
