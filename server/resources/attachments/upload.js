@@ -12,7 +12,7 @@ import { EXAMINATION } from '../../jobs/examination.js';
 import { enqueueJob } from '../../jobs/runner.js';
 import { acceptPhoto, acceptSignature } from '../../pictures/accept.js';
 import { isRecorded } from '../movements/record.js';
-import { lockKeys } from '../trackings/locks.js';
+import { lockKeys } from '../../db/locks.js';
 import { filesOf } from './files.js';
 import { findParent } from './parents.js';
 import { presentAttachment } from './queries.js';

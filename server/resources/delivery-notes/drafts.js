@@ -6,7 +6,7 @@ import {
   receiptNotOnFile,
   severalAgents,
 } from '../../http/refusals/shipping.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 import { refuseSignedElsewhere } from './signing.js';
 import { getNote, lockNote, receiptsWithIds } from './view.js';
 

@@ -5,7 +5,7 @@ import { agentOf, withAgent } from '../agents/summary.js';
 import { attachmentsOf } from '../attachments/queries.js';
 import { historyOf } from '../movements/view.js';
 import { presentReceipt, selectReceipts } from '../receipts/view.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 
 const selectNotes = db =>
   db.selectFrom('deliveryNotes').$call(withAgent('deliveryNotes'));

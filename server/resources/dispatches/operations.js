@@ -8,7 +8,7 @@ import {
 } from '../../http/refusals/shipping.js';
 import { recordMovement } from '../movements/record.js';
 import { changeStatus } from '../receipts/change-status.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 import { findDispatch, lockDispatch, receiptsIn } from './view.js';
 
 async function updateDispatch(trx, dispatch, changes) {

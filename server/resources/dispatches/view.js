@@ -2,7 +2,7 @@ import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
 import { historyOf } from '../movements/view.js';
 import { presentReceipt, selectReceipts } from '../receipts/view.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 
 const selectDispatches = db =>
   db

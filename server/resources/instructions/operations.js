@@ -7,7 +7,7 @@ import { instructionNotAllowed } from '../../http/refusals/shipping.js';
 import { findVisible, selectVisible } from '../../http/scope.js';
 import { changeStatus } from '../receipts/change-status.js';
 import { findReceipt } from '../receipts/view.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 import { presentInstruction } from './view.js';
 
 export function listInstructions(db, user, { receiptId, state, ...page }) {

@@ -7,7 +7,7 @@ import { notFound } from '../../http/refusals/general.js';
 import { selectVisible } from '../../http/scope.js';
 import { agentOf, withAgent } from '../agents/summary.js';
 import { attachmentsOf } from '../attachments/queries.js';
-import { lockRows } from '../trackings/locks.js';
+import { lockRows } from '../../db/locks.js';
 
 const selectInvoices = (db, user) =>
   selectVisible(db, user, 'invoices').$call(withAgent('invoices'));

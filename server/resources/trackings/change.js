@@ -1,6 +1,6 @@
 import { now } from '../../clock.js';
 import { recordMovement } from '../movements/record.js';
-import { lockRows } from './locks.js';
+import { lockRows } from '../../db/locks.js';
 import { findTracking } from './queries.js';
 
 // The tracking as it stands, held against other writers.

@@ -6,7 +6,7 @@ import {
 } from '../../http/refusals/trackings.js';
 import { changeTracking, lockTracking } from './change.js';
 import { linkTrackings, unlinkTrackings } from './links.js';
-import { lockKeys } from './locks.js';
+import { lockKeys } from '../../db/locks.js';
 import { findTracking, trackingRowsWithKey } from './queries.js';
 
 export async function editTracking(

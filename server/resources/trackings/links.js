@@ -5,7 +5,7 @@ import {
 } from '../../http/refusals/trackings.js';
 import { findVisible } from '../../http/scope.js';
 import { changeTracking } from './change.js';
-import { lockRows } from './locks.js';
+import { lockRows } from '../../db/locks.js';
 import { selectTrackings } from './queries.js';
 import { reindexReceipt } from './serials.js';
 

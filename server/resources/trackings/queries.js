@@ -5,15 +5,21 @@ import { selectVisible, staffOnly } from '../../http/scope.js';
 
 // Serials hold no spaces.
 const OTHER_SERIALS = sql`(
-  select string_agg(other.serial, ' ' order by other.seq) from tracking_serials as other
+  select string_agg(other.serial, ' ') from tracking_serials as other
   where other.tracking_id = trackings.id and other.serial <> trackings.serial)`;
+
+// prettier-ignore
+const OWN_COLUMNS = [
+  'seq', 'id', 'serial', 'carrier', 'checkDigit', 'status', 'receiptId',
+  'registeredAt', 'registeredBy', 'rawScan', 'symbology',
+];
 
 // For `.$call()` on a query that has `trackings`: what `presentTracking` needs.
 export const withTrackingFields = query =>
   query
     .leftJoin('receipts', 'receipts.id', 'trackings.receiptId')
     .leftJoin('agents', 'agents.id', 'receipts.agentId')
-    .selectAll('trackings')
+    .select(OWN_COLUMNS.map(column => `trackings.${column}`))
     .select([
       OTHER_SERIALS.as('otherSerials'),
       'receipts.number as receiptNumber',
@@ -24,12 +30,10 @@ export const withTrackingFields = query =>
       'agents.name as agentName',
     ]);
 
-export const alsoSerialsOf = row => row.otherSerials?.split(' ') ?? [];
-
 export const presentTracking = (user, row) => ({
   id: row.id,
   serial: row.serial,
-  alsoSerials: alsoSerialsOf(row),
+  alsoSerials: row.otherSerials?.split(' ') ?? [],
   carrier: row.carrier,
   checkDigit: row.checkDigit,
   status: row.status,
@@ -69,12 +73,15 @@ export async function trackingsOfReceipt(db, user, receiptId) {
   return rows.map(row => presentTracking(user, row));
 }
 
-// Newest first, for staff: several when a waybill is shared or an admin chose another carrier.
-export const trackingRowsWithKey = precompiled((db, slot) =>
+const selectWithKey = precompiled((db, slot) =>
   db
     .selectFrom('trackingSerials as found')
     .innerJoin('trackings', 'trackings.id', 'found.trackingId')
     .$call(withTrackingFields)
-    .where('found.key', '=', slot('key'))
-    .orderBy('found.seq', 'desc'),
+    .where('found.key', '=', slot('key')),
 );
+
+// Newest first, for staff: several when a waybill is shared or an admin chose another carrier.
+// Sorted here because there is nearly always one, and SQLite's sorter costs as much as the lookup.
+export const trackingRowsWithKey = async (db, values) =>
+  (await selectWithKey(db, values)).sort((a, b) => b.seq - a.seq);

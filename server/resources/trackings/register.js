@@ -12,7 +12,7 @@ import { twoBoxes } from '../../http/refusals/trackings.js';
 import { withStatus } from '../../http/write.js';
 import { recordMovement } from '../movements/record.js';
 import { changeTracking, lockTracking, updateTracking } from './change.js';
-import { lockKeys } from './locks.js';
+import { lockKeys } from '../../db/locks.js';
 import {
   findTracking,
   presentTracking,

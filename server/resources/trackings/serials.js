@@ -1,7 +1,7 @@
 import { longestForm, searchTextOf } from '../../../rules/lookup/lookUp.js';
 import { readSerial } from '../../../rules/serials/readSerial.js';
 import { precompiled } from '../../db/precompiled.js';
-import { lockRows } from './locks.js';
+import { lockRows } from '../../db/locks.js';
 
 // The two indexes of numbers: a row for each in `trackingSerials`, and all of a receipt's in its `searchText`.
 

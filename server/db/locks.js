@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { isPostgres } from '../../db/dialect.js';
+import { isPostgres } from './dialect.js';
 
 // Both last until the transaction ends. On SQLite a transaction is the only writer already.
 
-// Makes racing scans of one box take turns, though there is no row to lock yet.
+// Makes writers of one key take turns, though there may be no row to lock yet.
 export async function lockKeys(trx, keys) {
   for (const key of isPostgres(trx) ? [...keys].sort() : []) {
     await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(
