@@ -2,7 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { gs1Mod10, upsMod10 } from '../../rules/serials/checkDigits';
 import { receiptIn } from '../shipping/support/cargo';
-import { openTab, press, see, startApp, synced } from '../support/app';
+import { gone, openTab, press, see, startApp, synced } from '../support/app';
 import { phone, showBarcodes } from '../support/phone';
 import { serverForFile } from '../support/server';
 import {
@@ -88,7 +88,7 @@ test("FedEx's long barcode finds the receipt in the agent's search", async () =>
   await waitFor(() =>
     expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue(serial),
   );
-  await waitFor(() => expect(screen.queryByText(other.number)).toBeNull());
+  await gone(other.number);
   await see(receipt.number);
 });
 

@@ -109,7 +109,7 @@ export function useLookup(value) {
   const [phone, setPhone] = useState(null);
   const asking = Boolean(value) && value.length <= MAX_SCAN_LENGTH && !offline;
   const server = useScreenQuery({
-    queryKey: ['lookup', value],
+    queryKey: ['lookup', asking && value],
     queryFn: () => askServer(value),
     enabled: asking,
     ...PASSING,

@@ -1,5 +1,5 @@
 import { useLookup } from '../../../api/lookup';
-import { Loading, Scroller } from '../../../components';
+import { Loading } from '../../../components';
 import MatchList from './MatchList';
 import NotFound from './NotFound';
 
@@ -15,12 +15,12 @@ export default function Matches({ value, onOpen }) {
   }
   const found = answer.matches.length > 0;
   return (
-    <Scroller>
+    <>
       {answer.pending && !found && <Loading />}
       {!answer.pending && (!found || looksNew(answer)) && (
         <NotFound answer={answer} brief={found} />
       )}
       {found && <MatchList answer={answer} onOpen={onOpen} />}
-    </Scroller>
+    </>
   );
 }

@@ -9,7 +9,6 @@ import {
   Empty,
   Row,
   Rows,
-  Scroller,
   SectionTitle,
 } from '../../../components';
 import { usePhoneChanges } from '../../../store/lookup/hooks';
@@ -34,17 +33,15 @@ export default function RecentLookups({ onOpen }) {
 
   if (!lookups.length) {
     return (
-      <Scroller>
-        <Empty
-          icon={ScanSearch}
-          title="Find any box"
-          message="Scan its label, or type a receipt number, a tracking number or just the last four characters."
-        />
-      </Scroller>
+      <Empty
+        icon={ScanSearch}
+        title="Find any box"
+        message="Scan its label, or type a receipt number, a tracking number or just the last four characters."
+      />
     );
   }
   return (
-    <Scroller>
+    <>
       <SectionTitle title="Recent" />
       <Card>
         <Rows>
@@ -61,6 +58,6 @@ export default function RecentLookups({ onOpen }) {
         </Rows>
       </Card>
       <Button kind="text" label="Clear recent" onPress={forget} />
-    </Scroller>
+    </>
   );
 }

@@ -1,30 +1,40 @@
 import { MOST_MATCHES } from '../../../../rules/lookup/lookUp';
 import { plural } from '../../../utils/format';
 
-const endingOf = ({ type, matched: { text, mark } }) =>
-  type === 'tracking' && mark?.[1] === text.length && text.slice(mark[0]);
+const markedIn = ({ matched: { text, mark } }) => text.slice(...mark);
 
-function partialHeading(matches) {
-  if (matches.length >= MOST_MATCHES) {
-    return `The first ${matches.length} matches. Type more to narrow them.`;
+function groupOf({ how, type, matched: { text, mark } }) {
+  if (how !== 'partial') {
+    return how;
   }
-  return matches.every(endingOf)
-    ? `${plural(matches.length, 'tracking ends', 'trackings end')} in ${endingOf(matches[0])}`
-    : plural(matches.length, 'match', 'matches');
+  if (type === 'receipt') {
+    return 'receipt';
+  }
+  return mark[1] === text.length ? 'ending' : 'part';
 }
 
 const HEADINGS = {
-  exact: ({ length }) =>
-    length === 1 ? 'Exact match' : `${length} boxes have this number`,
-  partial: partialHeading,
+  exact: count =>
+    count === 1 ? 'Exact match' : `${count} boxes have this number`,
+  receipt: count => plural(count, 'receipt'),
+  ending: (count, match) =>
+    `${plural(count, 'tracking ends', 'trackings end')} in ${markedIn(match)}`,
+  part: (count, match) =>
+    `${plural(count, 'tracking contains', 'trackings contain')} ${markedIn(match)}`,
   near: () => 'Did you mean',
   photo: () => 'Seen in a picture on',
 };
 
 /** The heading over a match, if it is the first of its kind. */
 export function headingAt(matches, at) {
-  const { how } = matches[at];
-  return matches[at - 1]?.how === how
-    ? null
-    : HEADINGS[how](matches.filter(match => match.how === how));
+  const groups = matches.map(groupOf);
+  const group = groups[at];
+  if (groups.indexOf(group) < at) {
+    return null;
+  }
+  const count = groups.filter(other => other === group).length;
+  const heading = HEADINGS[group](count, matches[at]);
+  const cutShort =
+    matches.length >= MOST_MATCHES && groups[groups.length - 1] === group;
+  return cutShort && /^\d/.test(heading) ? `At least ${heading}` : heading;
 }
