@@ -5,11 +5,9 @@ import {
   useCameraDevice,
   useCodeScanner,
 } from 'react-native-vision-camera';
+import { LIVE_SYMBOLOGIES } from '../../rules/serials/symbologies';
 import { CAMERA_DENIED, CAMERA_FAILED, NO_CAMERA } from './common/sentences';
-import { SYMBOLOGIES } from './common/symbologies';
 import { useInFront } from './native/useInFront';
-
-const CODE_TYPES = Object.keys(SYMBOLOGIES);
 
 // A Pro iPhone's main lens cannot focus close up. Given both, iOS switches by itself.
 // Android would settle on the ultra-wide lens, which often cannot focus at all.
@@ -32,7 +30,7 @@ export default function CodeCamera({ active, torch, onCodes, onError, style }) {
   );
   const running = useInFront() && active;
   const codeScanner = useCodeScanner({
-    codeTypes: CODE_TYPES,
+    codeTypes: LIVE_SYMBOLOGIES,
     onCodeScanned(found) {
       const codes = found.filter(code => code.value).map(toCode);
       if (running && codes.length > 0) {

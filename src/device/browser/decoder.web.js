@@ -1,18 +1,20 @@
 // A worker: it takes a video frame and answers with the barcodes in it.
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { SYMBOLOGIES } from '../common/symbologies';
+import {
+  asScanned,
+  LIVE_SYMBOLOGIES,
+  ZXING_FORMATS,
+} from '../../../rules/serials/symbologies';
 
 // Left alone, the library would fetch its decoder from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
 // Plain text keeps GS1 separators as the phones report them.
-const OPTIONS = { formats: Object.values(SYMBOLOGIES), textMode: 'Plain' };
-
-const symbologyOf = ({ format, symbology }) =>
-  Object.keys(SYMBOLOGIES).find(name =>
-    [format, symbology].includes(SYMBOLOGIES[name]),
-  );
+const OPTIONS = {
+  formats: LIVE_SYMBOLOGIES.map(name => ZXING_FORMATS[name]),
+  textMode: 'Plain',
+};
 
 self.onmessage = ({ data: frame }) => {
   const { width, height } = frame;
@@ -22,10 +24,7 @@ self.onmessage = ({ data: frame }) => {
   context.drawImage(frame, 0, 0);
   frame.close();
   readBarcodes(context.getImageData(0, 0, width, height), OPTIONS).then(
-    found =>
-      self.postMessage(
-        found.map(code => ({ value: code.text, symbology: symbologyOf(code) })),
-      ),
+    found => self.postMessage(found.map(asScanned)),
     error => self.reportError(error),
   );
 };
