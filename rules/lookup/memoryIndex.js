@@ -23,6 +23,24 @@ const entriesOf = tracking =>
 // A tracking without the server's `seq` is still in the queue, and so among the newest.
 const QUEUED = 2 ** 40;
 
+// Neighbours in age share a block, whose joined text is searched in one call.
+const BLOCK = 128;
+
+function addToBlocks(blocks, entry) {
+  const place = Math.floor(entry.order / BLOCK);
+  let at = blocks.length;
+  while (blocks[at - 1]?.place > place) {
+    at -= 1;
+  }
+  if (blocks[at - 1]?.place !== place) {
+    blocks.splice(at, 0, { place, entries: [], text: '' });
+    at += 1;
+  }
+  const block = blocks[at - 1];
+  block.entries.push(entry);
+  block.text += ` ${entry.text}`;
+}
+
 /*
  * An index for `lookUp` over records in memory. `put` adds or replaces a record, and `describe` turns
  * a stored tracking into the record that a match carries.
@@ -30,10 +48,10 @@ const QUEUED = 2 ** 40;
 export function createMemoryIndex({ describe = tracking => tracking } = {}) {
   const receipts = new Map();
   const trackings = new Map();
-  const entries = [];
+  const blocks = [];
   const byKey = new Map();
   const byEnding = new Map();
-  let inOrder = true;
+  let queued = 0;
 
   const isCurrent = entry => trackings.get(entry.id)?.entries.includes(entry);
 
@@ -54,10 +72,9 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
       if (kept) {
         return kept;
       }
-      const order = record.seq ?? QUEUED + entries.length;
+      const order = record.seq ?? QUEUED + queued++;
       const entry = { id: record.id, key, text, order };
-      inOrder &&= !(entries[entries.length - 1]?.order > order);
-      entries.push(entry);
+      addToBlocks(blocks, entry);
       addTo(byKey, key, entry);
       addTo(byEnding, text.slice(-ENDING), entry);
       return entry;
@@ -65,20 +82,21 @@ export function createMemoryIndex({ describe = tracking => tracking } = {}) {
     trackings.set(record.id, { record, entries: own });
   }
 
+  // Twice the limit leaves room for boxes that match by two numbers.
   function trackingsContaining(term, limit) {
-    if (!inOrder) {
-      entries.sort((a, b) => a.order - b.order);
-      inOrder = true;
-    }
     const found = [];
-    // Twice the limit leaves room for boxes that match by two numbers.
     for (
-      let at = entries.length - 1;
+      let at = blocks.length - 1;
       at >= 0 && found.length < limit * 2;
       at -= 1
     ) {
-      if (entries[at].text.includes(term) && isCurrent(entries[at])) {
-        found.push(entries[at]);
+      const block = blocks[at];
+      if (block.text.includes(term)) {
+        found.push(
+          ...block.entries.filter(
+            entry => entry.text.includes(term) && isCurrent(entry),
+          ),
+        );
       }
     }
     return newest(found, limit);

@@ -8,8 +8,8 @@ import ReceiptMatch from './ReceiptMatch';
 import { withSlipMarked } from './slips';
 
 /** What fits above a keyboard is drawn with each key; the rest once typing pauses. */
-const DRAWN_FIRST = 3;
-const PAUSE_MS = 200;
+const DRAWN_FIRST = 2;
+const PAUSE_MS = 150;
 
 function MatchList({ answer, onOpen }) {
   const { value, matches, reading, pending, fromPhone } = answer;

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { planRegistration, undoRegistration } from '../../../../api/trackings';
 import { clearDraft, readDraft, writeDraft } from '../../../../store/drafts';
 import { enqueue } from '../../../../store/queue/enqueue';
@@ -31,24 +32,22 @@ const entryOf = (
  * (not registered until confirmed) or undone. `shown` is the one on the card.
  */
 export function useRapidEntry(status) {
-  const [view, setView] = useState(() => ({
-    entries: readDraft(ENTRIES) ?? [],
-    shown: null,
-  }));
-  // Scans can come faster than the screen renders.
-  const now = useRef(view);
+  // A store, because scans can come faster than the screen renders.
+  const [store] = useState(() =>
+    createStore(() => ({ entries: readDraft(ENTRIES) ?? [], shown: null })),
+  );
+  const view = useStore(store);
+  const now = store.getState;
   const [inTurn] = useState(oneAtATime);
 
   function update(changes) {
-    now.current = { ...now.current, ...changes };
-    setView(now.current);
+    store.setState(changes);
     if (changes.entries) {
       writeDraft(ENTRIES, changes.entries.slice(0, MOST_KEPT)).catch(() => {});
     }
   }
 
-  const without = entry =>
-    now.current.entries.filter(({ id }) => id !== entry?.id);
+  const without = entry => now().entries.filter(({ id }) => id !== entry?.id);
 
   function show(shown, entries) {
     buzzFor(verdictOn(shown));
@@ -59,8 +58,8 @@ export function useRapidEntry(status) {
     const revised = entry =>
       entry?.id === id ? { ...entry, ...changes } : entry;
     update({
-      entries: now.current.entries.map(revised),
-      shown: revised(now.current.shown),
+      entries: now().entries.map(revised),
+      shown: revised(now().shown),
     });
   }
 
@@ -79,7 +78,7 @@ export function useRapidEntry(status) {
       return;
     }
     const entry = entryOf(plan, scan);
-    const listed = now.current.entries.some(
+    const listed = now().entries.some(
       ({ outcome, tracking }) =>
         outcome !== 'undone' && tracking?.id === plan.tracking.id,
     );
@@ -92,7 +91,7 @@ export function useRapidEntry(status) {
 
   // The phone's index can lag, so the server has the last word on each scan.
   const takeAnswer = useLatest(({ id, answer }) => {
-    const entry = now.current.entries.find(other => other.id === id);
+    const entry = now().entries.find(other => other.id === id);
     const { scan, ...tracking } = answer ?? {};
     if (
       entry &&
