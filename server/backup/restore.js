@@ -11,6 +11,7 @@ import {
   setAside,
 } from '../data-folder.js';
 import { openDatabase, sqliteFileIn } from '../db/open.js';
+import { noteRestore } from '../db/restores.js';
 import { flushFolder } from '../files/store.js';
 import { OperatorError } from '../operator-error.js';
 import { FORMAT, NotABackup, readArchive } from './archive.js';
@@ -75,7 +76,7 @@ async function unpack(entries, folder) {
   return keys;
 }
 
-async function examine(folder, unpacked) {
+async function makeReady(folder, unpacked) {
   if (!hasDatabase(folder)) {
     throw new Error('it holds no records');
   }
@@ -90,7 +91,8 @@ async function examine(folder, unpacked) {
     database.close();
   }
   // Refuses the records of a newer release, and upgrades an older one's.
-  await (await openDatabase({ dataDir: folder })).destroy();
+  const db = await openDatabase({ dataDir: folder });
+  await noteRestore(db).finally(() => db.destroy());
 
   const pathsOf = picturePathsIn(folder);
   keys.forEach(key => unpacked.delete(key));
@@ -129,7 +131,7 @@ export async function restoreBackup(file, dataDir, { force, report }) {
     return buildWarehouseIn(dataDir, async folder => {
       const unpacked = await unpack(entries, folder);
       report('Checking records', 0, 1);
-      const contents = await examine(folder, unpacked);
+      const contents = await makeReady(folder, unpacked);
       report('Checking records', 1, 1);
       if (manifest.sample) {
         await markAsSample(folder);

@@ -15,6 +15,7 @@ import {
 } from './support/backups.js';
 import { createReceipt } from './support/builders.js';
 import { assertFails, runCommand } from './support/command.js';
+import { phoneOf } from './support/phone-index.js';
 
 sqliteTest(
   'restore replaces a warehouse only when told to, and never one in use',
@@ -93,3 +94,22 @@ sqliteTest('a damaged, foreign or newer archive changes nothing', async t => {
   }
   assert.deepEqual(await contentsOf(copy), before);
 });
+
+sqliteTest(
+  'a phone forgets what a restore undid, however late it asks',
+  async t => {
+    const { warehouse, admin, dataDir, archive, copy } = await busyWarehouse(t);
+    await createBackup(dataDir, archive, quiet.report);
+    const undone = await createReceipt(admin);
+    const phone = phoneOf(admin);
+    await phone.catchUp();
+    assert.ok(phone.index.receipt(undone.id));
+
+    await restoreBackup(archive, copy, quiet);
+    await warehouse.restart({ dataDir: copy });
+    await Promise.all([1, 2, 3].map(() => createReceipt(admin)));
+    await phone.catchUp();
+    assert.equal(phone.index.receipt(undone.id), undefined);
+    assert.equal((await phone.readPage()).reset, false);
+  },
+);

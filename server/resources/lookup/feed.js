@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { fromNow } from '../../clock.js';
 import { isPostgres } from '../../db/dialect.js';
+import { lastRestore } from '../../db/restores.js';
 import { pageOf } from '../../http/paging.js';
 import { malformed } from '../../http/refusals/general.js';
 import { feedRecords } from './feed-records.js';
@@ -100,12 +101,19 @@ function decode(cursor) {
 const encode = place =>
   Buffer.from(JSON.stringify(place)).toString('base64url');
 
+// A mark from the future means that the database was replaced by hand.
+const isOfAnotherHistory = (mark, present) =>
+  mark?.restore !== present.restore || mark?.horizon > present.horizon;
+
 export async function readFeed(db, user, { cursor }) {
-  const present = { horizon: await horizonOf(db), cutoff: fromNow(-KEPT_MS) };
+  const present = {
+    horizon: await horizonOf(db),
+    cutoff: fromNow(-KEPT_MS),
+    restore: await lastRestore(db),
+  };
   const asked = cursor && decode(cursor);
-  // A cursor from the future means that the database was restored or replaced.
   const reset =
-    !asked || (asked.start ?? asked.since)?.horizon > present.horizon;
+    !asked || isOfAnotherHistory(asked.start ?? asked.since, present);
   const place = reset ? { step: 0 } : asked;
   place.start ??= present;
 

@@ -47,7 +47,8 @@ export async function busyWarehouse(t) {
   };
 }
 
-// Every row of every table, and every byte of every picture.
+// Every row of every table, and every byte of every picture, but for the
+// note that a restore leaves.
 export async function contentsOf(dataDir) {
   const database = new Database(sqliteFileIn(dataDir));
   const tables = database
@@ -61,6 +62,9 @@ export async function contentsOf(dataDir) {
     ]),
   );
   database.close();
+  contents.counters = contents.counters.filter(
+    row => row.name !== 'restoredAt',
+  );
   for (const name of await fs.readdir(dataDir, { recursive: true })) {
     if (/^files.*\.jpg$/.test(name)) {
       contents[name] = await fs.readFile(path.join(dataDir, name));
