@@ -117,6 +117,13 @@ export function planRegistration(scan, { status, carrier }) {
   };
 }
 
+/** The writes, one or none, that teach a registered box its label's second number. */
+export function addSecondNumber(scan) {
+  // Scanning as Expected changes no box's status.
+  const { outcome, write } = planRegistration(scan, { status: 'Expected' });
+  return outcome === 'duplicate' ? [write] : [];
+}
+
 const UNDONE = { new: { hidden: true }, arrived: { status: 'Expected' } };
 
 export const undoRegistration = ({ tracking, movementId, outcome }) => ({

@@ -26,7 +26,11 @@ export default function TrackingsField({
 }) {
   const [open, setOpen] = useState(null);
   const ids = [...new Set((value ?? []).map(serverId))];
-  const { onScan, add } = useBoxScans({ ids, onChange, receiptId });
+  const { onScan, onMoreNumbers, add } = useBoxScans({
+    ids,
+    onChange,
+    receiptId,
+  });
   const remove = id => onChange(ids.filter(other => other !== id));
   const close = () => setOpen(null);
 
@@ -60,6 +64,7 @@ export default function TrackingsField({
             ids.length ? `Done · ${plural(ids.length, 'box', 'boxes')}` : 'Done'
           }
           onScan={onScan}
+          onMoreNumbers={onMoreNumbers}
           onClose={close}
         />
       )}

@@ -1,7 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
 import { groupSerial } from '../../../../rules/serials/grouping';
 import { receiptName } from '../../../api/receipts';
-import { planRegistration } from '../../../api/trackings';
+import { addSecondNumber, planRegistration } from '../../../api/trackings';
+import { toast } from '../../../components';
 import { enqueue } from '../../../store/queue/enqueue';
 import {
   checkVerdict,
@@ -9,6 +10,8 @@ import {
   failsCheck,
   receiptLabelVerdict,
 } from '../../shared/scanning/verdicts';
+
+const ARRIVING = { status: 'Arrived' };
 
 /** Adds scanned boxes to a receipt's `ids`, registering those that are new. */
 export function useBoxScans({ ids, onChange, receiptId }) {
@@ -23,7 +26,8 @@ export function useBoxScans({ ids, onChange, receiptId }) {
     onChange(chosen.current);
   }
 
-  async function take(plan) {
+  async function take(scan) {
+    const plan = planRegistration(scan, ARRIVING);
     const { tracking, outcome, write } = plan;
     const message = groupSerial(tracking.serial);
     if (chosen.current.includes(tracking.id)) {
@@ -36,7 +40,7 @@ export function useBoxScans({ ids, onChange, receiptId }) {
         message,
       };
     }
-    if (outcome !== 'duplicate') {
+    if (outcome !== 'duplicate' || scan.alsoSerials.length) {
       await enqueue([write]);
     }
     add(tracking.id);
@@ -49,15 +53,18 @@ export function useBoxScans({ ids, onChange, receiptId }) {
     if (scan.receiptNumber) {
       return receiptLabelVerdict(scan);
     }
-    const plan = () => planRegistration(scan, { status: 'Arrived' });
-    const planned = plan();
-    return scan.kind !== 'tracking' && planned.outcome === 'new'
+
+    return scan.kind !== 'tracking' &&
+      planRegistration(scan, ARRIVING).outcome === 'new'
       ? {
           ...doubtVerdict(scan),
-          action: { label: 'Add anyway', onPress: () => take(plan()) },
+          action: { label: 'Add anyway', onPress: () => take(scan) },
         }
-      : take(planned);
+      : take(scan);
   }
 
-  return { onScan, add };
+  const onMoreNumbers = scan =>
+    enqueue(addSecondNumber(scan)).catch(({ message }) => toast.bad(message));
+
+  return { onScan, onMoreNumbers, add };
 }

@@ -17,6 +17,7 @@ export default function ScanSheet({
   prefer,
   doneLabel,
   onScan,
+  onMoreNumbers,
   onClose,
 }) {
   const [verdict, setVerdict] = useState(null);
@@ -54,6 +55,7 @@ export default function ScanSheet({
           prefer={prefer}
           readsPictures={useIsAdmin()}
           onScan={take}
+          onMoreNumbers={onMoreNumbers}
           onClose={onClose}
         >
           {verdict && <Notice large {...verdict} />}

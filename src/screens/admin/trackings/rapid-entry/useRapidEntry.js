@@ -1,6 +1,10 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { planRegistration, undoRegistration } from '../../../../api/trackings';
+import {
+  addSecondNumber,
+  planRegistration,
+  undoRegistration,
+} from '../../../../api/trackings';
 import { clearDraft, readDraft, writeDraft } from '../../../../store/drafts';
 import { enqueue } from '../../../../store/queue/enqueue';
 import { onAccepted } from '../../../../store/queue/hooks';
@@ -113,9 +117,7 @@ export function useRapidEntry(status) {
         ? show({ verdict: receiptLabelVerdict(scan) })
         : register(scan),
     ),
-    onMoreNumbers: inOrder(scan =>
-      enqueue([planRegistration(scan, { status }).write]),
-    ),
+    onMoreNumbers: inOrder(scan => enqueue(addSecondNumber(scan))),
     confirm: inOrder(entry =>
       register(entry.scan, { confirmed: true, chosen: entry.status }),
     ),
