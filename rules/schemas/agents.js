@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { editOf, flag } from './edits.js';
-import { email, newPassword, recordId, text } from './fields.js';
+import { editOf } from './edits.js';
+import { email, flag, newPassword, recordId, text } from './fields.js';
 import { listQuery } from './paging.js';
 
 /** Built in, the same in every warehouse: for boxes whose owner is not known. */

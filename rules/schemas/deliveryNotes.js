@@ -1,8 +1,6 @@
 import { array, object } from 'yup';
 import { MAX_NOTE_RECEIPTS, NOTE_STATUSES } from '../shipping.js';
-import { choices } from './choices.js';
-import { flag } from './edits.js';
-import { choice, recordId, text } from './fields.js';
+import { choice, choices, flag, recordId, text } from './fields.js';
 import { listQuery } from './paging.js';
 import { positionFields } from './receipts.js';
 

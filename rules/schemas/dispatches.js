@@ -1,8 +1,7 @@
 import { object } from 'yup';
 import { DISPATCH_STATUSES, PACKING_FORMS } from '../shipping.js';
-import { choices } from './choices.js';
 import { editOf } from './edits.js';
-import { choice, longText, recordId, text } from './fields.js';
+import { choice, choices, longText, recordId, text } from './fields.js';
 import { listQuery } from './paging.js';
 
 const details = {

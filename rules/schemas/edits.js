@@ -1,4 +1,4 @@
-import { boolean, object } from 'yup';
+import { object } from 'yup';
 
 /** For a PATCH: any field may be left out, but a required one not emptied. */
 export const editOf = fields =>
@@ -14,7 +14,3 @@ export const editOf = fields =>
       ]),
     ),
   );
-
-const YES_OR_NO = 'Choose yes or no.';
-
-export const flag = () => boolean().typeError(YES_OR_NO).nonNullable(YES_OR_NO);

@@ -1,4 +1,4 @@
-import { number, string } from 'yup';
+import { boolean, number, string } from 'yup';
 import { readDay } from '../dates.js';
 import {
   MAX_DOLLARS,
@@ -59,6 +59,30 @@ export const choice = values =>
         value,
     )
     .oneOf(values, `Choose one of: ${values.join(', ')}.`);
+
+/** A filter such as "missing, located", tidied to "Missing,Located". */
+export function choices(values) {
+  const one = choice(values);
+  return text()
+    .transform(
+      filter =>
+        filter &&
+        filter
+          .split(',')
+          .map(name => one.cast(name))
+          .join(','),
+    )
+    .test(
+      'choices',
+      `Choose among: ${values.join(', ')}.`,
+      filter =>
+        !filter || filter.split(',').every(name => values.includes(name)),
+    );
+}
+
+const YES_OR_NO = 'Choose yes or no.';
+
+export const flag = () => boolean().typeError(YES_OR_NO).nonNullable(YES_OR_NO);
 
 export const decimal = (decimals = MAX_DECIMALS) =>
   number()

@@ -1,6 +1,5 @@
 import { array, string } from 'yup';
-import { flag } from './edits.js';
-import { text } from './fields.js';
+import { flag, text } from './fields.js';
 
 export const SIGNER_NEEDED = 'Enter the name of the person signing.';
 export const SIGNATURE_NEEDED = 'A signature is required.';

@@ -7,11 +7,12 @@ import {
 } from '../limits.js';
 import { MAX_SCAN_LENGTH } from '../serials/readSerial.js';
 import { RECEIPT_STATUSES, RECEIPT_TABS } from '../statuses.js';
-import { choices } from './choices.js';
-import { editOf, flag } from './edits.js';
+import { editOf } from './edits.js';
 import {
   choice,
+  choices,
   decimal,
+  flag,
   longText,
   recordId,
   text,

@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { editOf, flag } from './edits.js';
-import { email, newPassword, recordId, text } from './fields.js';
+import { editOf } from './edits.js';
+import { email, flag, newPassword, recordId, text } from './fields.js';
 
 const details = {
   displayName: text().required("Enter the person's name."),

@@ -6,9 +6,7 @@ import {
   readSerial,
 } from '../serials/readSerial.js';
 import { TRACKING_STATUSES } from '../statuses.js';
-import { choices } from './choices.js';
-import { flag } from './edits.js';
-import { choice, longText, recordId, text } from './fields.js';
+import { choice, choices, flag, longText, recordId, text } from './fields.js';
 import { listQuery } from './paging.js';
 
 const MOST_OTHER_NUMBERS = 3;

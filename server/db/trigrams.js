@@ -1,16 +1,11 @@
 import { sql } from 'kysely';
 import { isPostgres } from './dialect.js';
+import { holds } from './holds.js';
 
 // A shorter text has no trigram to look up.
 const TRIGRAM = 3;
 // Numbers start alike and differ at the end, and each trigram asked for costs a walk through its rows.
 const MOST_TRIGRAMS = 3;
-
-// The condition that a column holds `text`, as it stands. On SQLite this is faster than LIKE.
-export const holds = (db, column, text) =>
-  isPostgres(db)
-    ? sql`strpos(${sql.ref(column)}, ${text}) > 0`
-    : sql`instr(${sql.ref(column)}, ${text}) > 0`;
 
 // What the index is asked for `text`: its last few trigrams, each quoted against FTS5's query language.
 export function trigramQuery(db, text) {

@@ -1,28 +1,18 @@
 import { sql } from 'kysely';
-import { malformed } from './refusals/general.js';
+import { cursorFor, placeIn } from './cursors.js';
 
-const encode = values =>
-  Buffer.from(JSON.stringify(values)).toString('base64url');
-
-// `seq` is the only number that lists are ordered by.
-const fits = (value, column) =>
-  fieldOf(column) === 'seq'
-    ? Number.isSafeInteger(value)
-    : typeof value === 'string' && !value.includes('\0');
+// Any other column that a list is ordered by holds text.
+const COUNTERS = ['seq', 'revision'];
 
 const fieldOf = column => column.split('.').at(-1);
 
-function decode(cursor, columns) {
-  try {
-    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
-    if (columns.every((column, i) => fits(values[i], column))) {
-      return columns.map((column, i) => values[i]);
-    }
-  } catch {
-    // Refused below, like any other cursor that this server did not make.
-  }
-  throw malformed('This cursor is not valid. Start again from the first page.');
-}
+const fitsColumns = columns => values =>
+  values.length === columns.length &&
+  values.every((value, at) =>
+    COUNTERS.includes(fieldOf(columns[at]))
+      ? Number.isSafeInteger(value)
+      : typeof value === 'string' && !value.includes('\0'),
+  );
 
 // One page by keyset, so that the last page costs what the first does.
 // `by` must be selected by the query, and unique as a whole. `present` turns
@@ -40,14 +30,14 @@ export async function pageOf(
     ordered = ordered.where(
       sql`(${sql.join(by.map(column => sql.ref(column)))})`,
       direction === 'desc' ? '<' : '>',
-      sql`(${sql.join(decode(cursor, by))})`,
+      sql`(${sql.join(placeIn(cursor, fitsColumns(by)))})`,
     );
   }
   const found = await ordered.limit(limit + 1).execute();
   const rows = found.slice(0, limit);
   const nextCursor =
     found.length > limit
-      ? encode(by.map(column => rows.at(-1)[fieldOf(column)]))
+      ? cursorFor(by.map(column => rows.at(-1)[fieldOf(column)]))
       : null;
   return { items: await present(rows), nextCursor };
 }

@@ -69,6 +69,19 @@ test('the phone holds cargo in the warehouse and of the last 30 days, and follow
   await refused(admin.get('/lookup/changes', { cursor: 'nonsense' }), 400);
 });
 
+test('more changes than fill a page all arrive', async t => {
+  const { admin, db } = await warehouseFor(t);
+  const phone = phoneOf(admin);
+  await phone.catchUp();
+  const receipts = [];
+  while (receipts.length < 200) {
+    receipts.push(await plantReceipt(db));
+  }
+  assert.ok((await phone.readPage()).more);
+  await phone.catchUp();
+  assert.ok(receipts.every(({ id }) => phone.index.receipt(id)));
+});
+
 test('pages are compressed, and a change between two of them is not lost', async t => {
   const { admin, db, app } = await warehouseFor(t);
   const receipts = [];

@@ -1,3 +1,4 @@
+import { TOO_MANY_TRACKINGS } from '../../../rules/schemas/receipts.js';
 import { fieldRefusal } from './refusal.js';
 
 export const twoBoxes = () =>
@@ -20,6 +21,9 @@ export const onAnotherReceipt = (field, { serial, receiptNumber }) =>
     field,
     `${serial} is already on ${receiptNumber}. Take it off that receipt first.`,
   );
+
+export const receiptFull = field =>
+  fieldRefusal('receipt_full', field, TOO_MANY_TRACKINGS);
 
 export const unknownTracking = field =>
   fieldRefusal(

@@ -1,6 +1,6 @@
 import { UNKNOWN_AGENT } from '../../../rules/schemas/agents.js';
 import { now } from '../../clock.js';
-import { contains } from '../../db/contains.js';
+import { holds } from '../../db/holds.js';
 import { insertRecord } from '../../db/records.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
 import {
@@ -39,7 +39,7 @@ export function listAgents(db, user, { q, active, ...page }) {
   const words = q ? folded(q).split(/\s+/) : [];
   return pageOf(
     words.reduce(
-      (found, word) => found.where(contains('searchText', word)),
+      (found, word) => found.where(holds(db, 'searchText', word)),
       query,
     ),
     page,

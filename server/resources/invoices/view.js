@@ -1,6 +1,6 @@
 import { numberSought } from '../../../rules/invoices.js';
 import { toDollars } from '../../../rules/money.js';
-import { contains } from '../../db/contains.js';
+import { holds } from '../../db/holds.js';
 import { among } from '../../db/lists.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
@@ -64,7 +64,7 @@ async function balanceOf(db, user, agentId) {
 export async function listInvoices(db, user, { agentId, q, ...page }) {
   const query = selectInvoices(db, user)
     .$call(whereGiven({ 'invoices.agentId': agentId }))
-    .$if(Boolean(q), all => all.where(contains('number', numberSought(q))));
+    .$if(Boolean(q), all => all.where(holds(db, 'number', numberSought(q))));
   return {
     ...(await pageOf(query, page, {
       by: ['invoices.seq'],

@@ -16,6 +16,7 @@ export default resource('Receipts', {
   'GET /receipts/:id/label.pdf': {
     access: 'signedIn',
     summary: "A receipt's 4 × 6 in labels, one for each piece",
+    answer: 'application/pdf',
     run: sendLabels,
   },
 });

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { fromNow } from '../../clock.js';
 import { isPostgres } from '../../db/dialect.js';
 import { lastRestore } from '../../db/restores.js';
+import { cursorFor, placeIn } from '../../http/cursors.js';
 import { pageOf } from '../../http/paging.js';
-import { malformed } from '../../http/refusals/general.js';
 import { feedRecords } from './feed-records.js';
 
 /*
@@ -79,27 +79,12 @@ const isMark = mark =>
     /^[\dTZ:.-]+$/.test(mark.cutoff) &&
     typeof mark.cutoff === 'string');
 
-function decode(cursor) {
-  try {
-    const { since, start, step, page } = JSON.parse(
-      Buffer.from(cursor, 'base64url'),
-    );
-    if (
-      isMark(since) &&
-      isMark(start) &&
-      Number.isInteger(step) &&
-      stepsOf({ since })[step]
-    ) {
-      return { since, start, step, page };
-    }
-  } catch {
-    // Refused below.
-  }
-  throw malformed('This cursor is not valid. Start again without one.');
-}
-
-const encode = place =>
-  Buffer.from(JSON.stringify(place)).toString('base64url');
+const isPlace = ({ since, start, step, page }) =>
+  isMark(since) &&
+  isMark(start) &&
+  Number.isInteger(step) &&
+  step in stepsOf({ since }) &&
+  typeof (page ?? '') === 'string';
 
 // A mark from the future means that the database was replaced by hand.
 const isOfAnotherHistory = (mark, present) =>
@@ -111,7 +96,7 @@ export async function readFeed(db, user, { cursor }) {
     cutoff: fromNow(-KEPT_MS),
     restore: await lastRestore(db),
   };
-  const asked = cursor && decode(cursor);
+  const asked = cursor && placeIn(cursor, isPlace);
   const reset =
     !asked || isOfAnotherHistory(asked.start ?? asked.since, present);
   const place = reset ? { step: 0 } : asked;
@@ -135,7 +120,7 @@ export async function readFeed(db, user, { cursor }) {
   return {
     reset,
     more,
-    cursor: encode(more ? place : { since: place.start, step: 0 }),
+    cursor: cursorFor(more ? place : { since: place.start, step: 0 }),
     ...(await feedRecords(db, named, place.start.cutoff)),
   };
 }

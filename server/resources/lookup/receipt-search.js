@@ -1,7 +1,8 @@
 import { readReceiptSearch } from '../../../rules/lookup/receiptSearch.js';
 import { isPostgres } from '../../db/dialect.js';
+import { holds } from '../../db/holds.js';
 import { among } from '../../db/lists.js';
-import { FEW, fewContaining, holds, ifFew } from '../../db/trigrams.js';
+import { FEW, fewContaining, ifFew } from '../../db/trigrams.js';
 import { isAdmin, selectVisible } from '../../http/scope.js';
 
 // A shorter text is in so many of the warehouse's numbers that an agent's own receipts are fewer to read.

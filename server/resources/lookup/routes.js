@@ -38,6 +38,7 @@ const lookups = resource('Lookup', {
     description:
       'Answers `matches`, best first, each `exact`, `partial`, `near` or `photo`, and `reading`: the value as a tracking number, or null if it is plainly another code.',
     input: lookupSchema,
+    answer: 'Lookup',
     run: lookUpValue,
   },
   'POST /lookup/photo': {
@@ -47,6 +48,7 @@ const lookups = resource('Lookup', {
       'Also answers `boxes`: empty if no barcode was read, several if the picture shows more than one box.',
     upload: true,
     transaction: false,
+    answer: 'PhotoLookup',
     run: lookUpPhoto,
   },
 });
@@ -58,6 +60,7 @@ const feed = resource('Lookup', {
     description:
       'Without a cursor, starts on the cargo in the warehouse and of the last 30 days. Send each `cursor` back, at once while `more` is true and later for changes. `reset` says to drop what the phone holds.',
     input: feedSchema,
+    answer: 'LookupChanges',
     run: readFeed,
   },
 });

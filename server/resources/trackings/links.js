@@ -1,6 +1,8 @@
+import { MAX_TRACKINGS } from '../../../rules/limits.js';
 import { trackingStatusWhen } from '../../../rules/serials/trackingStatus.js';
 import {
   onAnotherReceipt,
+  receiptFull,
   unknownTracking,
 } from '../../http/refusals/trackings.js';
 import { findVisible } from '../../http/scope.js';
@@ -50,6 +52,15 @@ export async function linkTrackings(
     );
   }
   await reindexReceipt(trx, receiptId);
+  // Counted last, since reindexing holds the receipt against racing links.
+  const linked = await trx
+    .selectFrom('trackings')
+    .select('id')
+    .where('receiptId', '=', receiptId)
+    .execute();
+  if (linked.length > MAX_TRACKINGS) {
+    throw receiptFull(field);
+  }
 }
 
 // Trackings that are not on that receipt are left alone.

@@ -1,8 +1,9 @@
 import { foldLookalikes } from '../../../rules/lookup/nearMisses.js';
 import { readSerial } from '../../../rules/serials/readSerial.js';
+import { holds } from '../../db/holds.js';
 import { among } from '../../db/lists.js';
-import { FEW, fewContaining, holds, ifFew } from '../../db/trigrams.js';
-import { pageOf } from '../../http/paging.js';
+import { FEW, fewContaining, ifFew } from '../../db/trigrams.js';
+import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { isAdmin, selectVisible } from '../../http/scope.js';
 import { presentTracking, selectTrackings } from './queries.js';
 
@@ -66,14 +67,9 @@ export async function listTrackings(
   user,
   { q, status, unlinked, ...page },
 ) {
-  let query = (await ownTrackings(db, user)).where(
-    'trackings.undoneAt',
-    'is',
-    null,
-  );
-  if (status) {
-    query = query.where('trackings.status', 'in', status.split(','));
-  }
+  let query = (await ownTrackings(db, user))
+    .where('trackings.undoneAt', 'is', null)
+    .$call(whereAnyOf('trackings.status', status));
   if (unlinked != null) {
     query = query.where(
       'trackings.receiptId',

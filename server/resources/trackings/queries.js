@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { precompiled } from '../../db/precompiled.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
+import { agentOf } from '../agents/summary.js';
 
 // Serials hold no spaces.
 const OTHER_SERIALS = sql`(
@@ -49,7 +50,7 @@ export const presentTracking = (user, row) => ({
     number: row.receiptNumber,
     status: row.receiptStatus,
     ...staffOnly(user, { location: row.location }),
-    agent: { id: row.agentId, code: row.agentCode, name: row.agentName },
+    agent: agentOf(row),
   },
 });
 

@@ -22,11 +22,13 @@ export default resource('Trackings', {
     access: 'signedIn',
     summary: 'List trackings, newest first; q is any part of a number',
     input: trackingListSchema,
+    answer: 'TrackingList',
     run: listTrackings,
   },
   'GET /trackings/:id': {
     access: 'signedIn',
     summary: 'Read a tracking, with its history',
+    answer: 'TrackingDetail',
     run: getTracking,
   },
   'POST /trackings': {
@@ -36,6 +38,8 @@ export default resource('Trackings', {
       'Answers 200 with the existing tracking if the box is known, in any form of its number. Send `carrier` only when the admin chose it: a different one makes a second record. `scan.outcome` is `new`, `arrived` (it was Expected) or `duplicate`.',
     input: newTrackingSchema,
     status: 201,
+    otherStatus: 200,
+    answer: 'ScannedTracking',
     run: registerTracking,
   },
   'POST /trackings/:id/undo': {
@@ -43,6 +47,7 @@ export default resource('Trackings', {
     summary: 'Reverse what one scan did',
     description: '`hidden` is true if that scan had created the tracking.',
     input: undoScanSchema,
+    answer: 'UndoneTracking',
     run: undoScan,
   },
   'PATCH /trackings/:id': {
@@ -50,6 +55,7 @@ export default resource('Trackings', {
     summary:
       "Change a tracking's status, carrier or receipt; a null receiptId unlinks it",
     input: trackingEditSchema,
+    answer: 'TrackingDetail',
     async run(trx, user, input) {
       await editTracking(trx, user, input);
       return getTracking(trx, user, input);

@@ -24,7 +24,13 @@ export async function openWarehouse({ postgres, ...overrides } = {}) {
     { SMTP_URL: inbox.url, PUBLIC_URL: 'https://cargo.example.com' },
     { inMemory: true, emailRetryDelaysMs: [0, 0, 0], ...storage, ...overrides },
   );
-  const servers = [await buildApp(settings)];
+  const servers = [
+    // An inbox left open would turn a failure to start into a hang.
+    await buildApp(settings).catch(async error => {
+      await inbox.close();
+      throw error;
+    }),
+  ];
   const currentApp = () => servers[0];
   let accounts = 0;
 

@@ -1,0 +1,212 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { readdir, readFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { sql } from 'kysely';
+import { MAX_TRACKINGS } from '../../rules/limits.js';
+import { sqliteFileIn } from '../db/open.js';
+import { MAX_WAITING_TASKS } from '../http/limits.js';
+import { sampleSerial } from '../samples/serials.js';
+import { inWorker } from '../workers.js';
+import { createReceipt, RECEIPT } from './support/builders.js';
+import { startServe, until } from './support/command.js';
+import { callerOver } from './support/over-http.js';
+import { registered } from './support/trackings.js';
+import {
+  ADMIN_EMAIL,
+  ok,
+  PASSWORD,
+  refused,
+  warehouseFor,
+} from './support/warehouse.js';
+
+test('answers and pages carry their security headers', async t => {
+  const { admin, nobody } = await warehouseFor(t);
+  for (const { headers } of [
+    await admin.get('/receipts'),
+    await nobody.get('/receipts'),
+    await nobody.get('/nowhere'),
+    await nobody.get('/auth/reset'),
+    await nobody.get('/docs'),
+  ]) {
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+    assert.match(
+      headers['content-security-policy'],
+      /default-src.*frame-ancestors/,
+    );
+    assert.equal(headers['access-control-allow-origin'], undefined);
+  }
+});
+
+test('half a character is refused at its field, since it could not be stored', async t => {
+  const { admin } = await warehouseFor(t);
+  const cutEmoji = { ...RECEIPT, description: 'Sample \ud83d' };
+  assert.ok(
+    (await refused(admin.post('/receipts', cutEmoji), 400)).fields.description,
+  );
+  const whole = await createReceipt(admin, { description: 'Sample 😀' });
+  assert.equal(whole.description, 'Sample 😀');
+});
+
+test("a receipt's trackings are limited, however they are added", async t => {
+  const { admin } = await warehouseFor(t);
+  const ids = [];
+  for (let count = 0; count <= MAX_TRACKINGS; count += 1) {
+    ids.push((await registered(admin, sampleSerial('UPS', count))).id);
+  }
+  const [last, ...trackingIds] = ids;
+  const { id } = await createReceipt(admin, { trackingIds });
+  await refused(
+    admin.patch(`/receipts/${id}`, { addTrackingIds: [last] }),
+    422,
+    'receipt_full',
+  );
+  await refused(
+    admin.patch(`/trackings/${last}`, { receiptId: id }),
+    422,
+    'receipt_full',
+  );
+});
+
+test('past its backlog, the thread for PDFs and barcodes refuses at once', async () => {
+  const money = new URL('../../rules/money.js', import.meta.url);
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 2 * MAX_WAITING_TASKS }, () =>
+      inWorker(money, 'toCents', 1),
+    ),
+  );
+  assert.equal(outcomes[0].value, 100);
+  assert.equal(outcomes.at(-1).reason.status, 429);
+  assert.equal(await inWorker(money, 'toCents', 2), 200);
+});
+
+test('while SQLite is held by another program, writes answer 503, then recover', async t => {
+  const { admin, db, settings } = await warehouseFor(t, {
+    inMemory: false,
+    postgres: false,
+    logLevel: 'silent',
+  });
+  await sql`pragma busy_timeout = 0`.execute(db);
+  const holder = new Database(sqliteFileIn(settings.dataDir));
+  holder.exec('begin immediate');
+  await refused(admin.post('/receipts', RECEIPT), 503, 'database_away');
+  await ok(admin.get('/receipts'));
+  holder.close();
+  await createReceipt(admin);
+});
+
+test('on SIGTERM the server finishes the write in hand, and exits', async t => {
+  const { admin, settings } = await warehouseFor(t, { inMemory: false });
+  const server = await startServe(t, settings);
+  const sending = request(`${server.url}/receipts`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${admin.accessToken}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(sending, 'continue');
+  const exitCode = server.stop();
+  await until(() =>
+    fetch(`${server.url}/health`).then(
+      () => false,
+      () => true,
+    ),
+  );
+
+  const [response] = await once(
+    sending.end(JSON.stringify(RECEIPT)),
+    'response',
+  );
+  await ok(admin.get(`/receipts/${(await json(response)).id}`));
+  assert.equal(await exitCode, 0);
+});
+
+async function everythingStored({ db, settings }) {
+  const tables = await db.introspection.getTables();
+  const rows = await Promise.all(
+    tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
+  );
+  const entries = await readdir(settings.dataDir, { withFileTypes: true });
+  const files = await Promise.all(
+    entries
+      .filter(entry => entry.isFile())
+      .map(({ name }) => readFile(path.join(settings.dataDir, name), 'latin1')),
+  );
+  return JSON.stringify(rows) + files.join();
+}
+
+test('no password or token is stored or logged, even when requests fail', async t => {
+  const warehouse = await warehouseFor(t, { inMemory: false });
+  const { db, inbox, settings } = warehouse;
+  const server = await startServe(t, settings, { SMTP_URL: inbox.url });
+  const nobody = callerOver([server]);
+  const session = await ok(
+    nobody.post('/auth/login', { email: ADMIN_EMAIL, password: PASSWORD }),
+  );
+  const admin = callerOver([server], session.accessToken);
+  const keyed = (url, body) =>
+    ok(admin.post(url, body, { 'idempotency-key': url }));
+
+  const agent = await keyed('/agents', {
+    code: 'A100',
+    name: 'Sample',
+    email: 'a100@example.com',
+  });
+  const clerk = await keyed('/staff', {
+    displayName: 'Sample',
+    email: 'clerk@example.com',
+    password: 'typed-for-a-clerk',
+  });
+  const issued = [
+    await keyed(`/agents/${agent.id}/password`),
+    await keyed(`/staff/${clerk.id}/password`),
+  ];
+  await keyed('/auth/password', {
+    currentPassword: PASSWORD,
+    newPassword: 'chosen-by-the-admin',
+  });
+  await ok(nobody.post('/auth/forgot', { email: agent.email }));
+  await until(() => inbox.messages.length > 0);
+  const [, token] = inbox.messages[0].text.match(/token=(\S+)/);
+  await refused(
+    nobody.post('/auth/login', {
+      email: ADMIN_EMAIL,
+      password: 'a-mistyped-password',
+    }),
+    401,
+  );
+
+  await db.schema.alterTable('tokens').renameTo('mislaid').execute();
+  const faults = [
+    await nobody.get('/auth/reset', { token }),
+    await nobody.post('/auth/reset', { token, newPassword: 'chosen-by-link' }),
+    await nobody.post('/auth/login', {
+      email: ADMIN_EMAIL,
+      password: 'chosen-by-the-admin',
+    }),
+    await nobody.post('/auth/refresh', { refreshToken: session.refreshToken }),
+    await admin.get('/receipts'),
+  ];
+  await until(
+    () => server.output().match(/"route"/g)?.length === faults.length,
+  );
+  await server.stop();
+
+  const kept = server.output() + (await everythingStored(warehouse));
+  const secrets = [
+    ...[PASSWORD, 'typed-for-a-clerk', 'chosen-by', 'a-mistyped-password'],
+    ...[agent, ...issued].map(({ temporaryPassword }) => temporaryPassword),
+    ...[token, session.accessToken, session.refreshToken],
+  ];
+  assert.ok(kept.includes(agent.email) && secrets.every(Boolean));
+  assert.deepEqual(
+    secrets.filter(secret => kept.includes(secret)),
+    [],
+  );
+});
