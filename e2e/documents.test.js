@@ -95,6 +95,10 @@ test('three pages taken offline outlive a reload, and arrive once and in order',
   );
   await tap(phone, /WR1001/);
   await see(phone, '0 of 10');
+  // The cache reaches the disk up to a second after the screen.
+  await phone.page.waitForFunction(() =>
+    localStorage.getItem('cache')?.includes('"attachments"'),
+  );
   await phone.goOffline();
   await phone.givePhoto(button(phone, 'Add photo'), first);
   await phone.givePhoto(button(phone, 'Add page'), second);
@@ -103,6 +107,7 @@ test('three pages taken offline outlive a reload, and arrive once and in order',
   await phone.givePhoto(button(phone, 'Add page'), third);
   await tap(phone, 'Save 3 pages');
   await see(phone, '3 pages saved. Waiting to sync.');
+  await button(phone, 'Page 3').tap({ trial: true });
   await phone.page.reload();
   await tap(phone, 'Page 2');
   await page(phone, 'page 2').waitFor();
