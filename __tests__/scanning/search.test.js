@@ -43,6 +43,21 @@ test('the last digits show the box, its receipt, agent and shelf, and open nothi
   expect(screen.queryByText('Change carrier')).toBeNull();
 });
 
+test('every match is listed, endings first, and a longer text leaves none behind', async () => {
+  for (const serial of ['QQ1X7391', 'QQ2X7391', 'QQ3X7391', 'QQ7391X4']) {
+    await register(server, { serial });
+  }
+  await startAsAdmin(server);
+  await type('7391');
+  await see('3 trackings end in 7391');
+  await see('1 tracking contains 7391');
+  await see('QQ7391X4');
+
+  await type('2X7391');
+  await see('1 tracking ends in 2X7391');
+  expect(screen.queryAllByText(/^QQ/)).toHaveLength(1);
+});
+
 test('a slip gets a suggestion; the exact number opens on Enter and is kept as recent', async () => {
   const { serial } = await register(server);
   await startAsAdmin(server);

@@ -12,8 +12,8 @@ export default function Text({
     <NativeText
       style={[
         styles.text,
-        type[variant],
-        { color: tones[tone].ink },
+        variants[variant],
+        inks[tone],
         centered && styles.centered,
         style,
       ]}
@@ -21,6 +21,14 @@ export default function Text({
     />
   );
 }
+
+const variants = StyleSheet.create({ ...type });
+
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tones).map(([tone, { ink }]) => [tone, { color: ink }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },

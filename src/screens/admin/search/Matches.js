@@ -20,7 +20,7 @@ export default function Matches({ value, onOpen }) {
       {!answer.pending && (!found || looksNew(answer)) && (
         <NotFound answer={answer} brief={found} />
       )}
-      {found && <MatchList answer={answer} onOpen={onOpen} />}
+      <MatchList answer={answer} onOpen={onOpen} />
     </>
   );
 }
