@@ -15,6 +15,7 @@ import { inWorker } from '../workers.js';
 import { createReceipt, RECEIPT } from './support/builders.js';
 import { startServe, until } from './support/command.js';
 import { callerOver } from './support/over-http.js';
+import { plainJpeg, storedFiles } from './support/pictures.js';
 import { registered } from './support/trackings.js';
 import {
   ADMIN_EMAIL,
@@ -40,6 +41,50 @@ test('answers and pages carry their security headers', async t => {
     );
     assert.equal(headers['access-control-allow-origin'], undefined);
   }
+});
+
+test('an upload that is cut or garbled anywhere is refused, and leaves no file', async t => {
+  const { admin, settings } = await warehouseFor(t);
+  const { id } = await createReceipt(admin);
+  const part = (name, value, more = '') =>
+    `--edge\r\ncontent-disposition: form-data; name="${name}"${more}\r\n\r\n${value}\r\n`;
+  const fields =
+    part('parentType', 'receipt') +
+    part('parentId', id) +
+    part('kind', 'photo');
+  const file = part(
+    'file',
+    (await plainJpeg()).toString('latin1'),
+    '; filename="a"',
+  );
+  const send = (form, boundary = '; boundary=edge') =>
+    admin.post('/attachments', Buffer.from(form, 'latin1'), {
+      'content-type': `multipart/form-data${boundary}`,
+    });
+
+  const whole = `${fields}${file}--edge--\r\n`;
+  const answers = [
+    await send(whole, ''),
+    await send(whole, '; boundary=other'),
+  ];
+  for (const extra of [
+    file,
+    part('a', 'b').repeat(30),
+    part('__proto__', 'a'),
+    part('kind', '{', '\r\ncontent-type: application/json'),
+    part('kind', '{}', '\r\ncontent-type: application/json'),
+  ]) {
+    answers.push(await send(`${fields}${extra}${file}--edge--\r\n`));
+  }
+  for (let length = 0; length < (fields + file).length; length += 7) {
+    answers.push(await send(whole.slice(0, length)));
+  }
+  assert.deepEqual(
+    answers.filter(({ status }) => status !== 400 && status !== 422),
+    [],
+  );
+  assert.deepEqual(await storedFiles(settings), []);
+  await ok(send(whole));
 });
 
 test('half a character is refused at its field, since it could not be stored', async t => {
