@@ -3,9 +3,12 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { buildDevicePage } from './support/device-page/build.js';
 import { preparePreview } from './support/preview.js';
 
-const startWarehouse = await preparePreview('e2e/support/device-page');
+const startWarehouse = await preparePreview({
+  previewDir: await buildDevicePage(),
+});
 const phoneFor = async t => (await startWarehouse(t)).openPhone();
 
 const hear = (page, wanted) =>

@@ -1,25 +1,20 @@
 import assert from 'node:assert/strict';
-import { rm } from 'node:fs/promises';
 import { after } from 'node:test';
 import { startStandIn } from '../../server/test/support/stand-in.js';
 import { launchBrowser } from './browser.js';
-import { buildPreview } from './build.js';
 import { openPhone } from './phone.js';
 
 /**
- * Builds the preview and launches Chromium, once for a test file. Returns the function
- * that gives a test an empty warehouse, which ends with the test and fails it on any fault.
+ * Launches Chromium, once for a test file. Returns the function that gives a test an
+ * empty warehouse, which ends with the test and fails it on any fault. The warehouse
+ * serves what `npm run preview` last built, unless `options` name a `previewDir`.
  */
-export async function preparePreview(source) {
-  const previewDir = await buildPreview(source);
+export async function preparePreview(options) {
   const browser = await launchBrowser();
-  after(async () => {
-    await browser.close();
-    await rm(previewDir, { recursive: true });
-  });
+  after(() => browser.close());
 
   return async function startWarehouse(t, settings) {
-    const server = await startStandIn({ previewDir, ...settings });
+    const server = await startStandIn({ ...options, ...settings });
     const phones = [];
     t.after(async () => {
       await Promise.all(phones.map(phone => phone.close()));
