@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { editAgent } from '../src/api/agents';
 import { queryClient } from '../src/api/cache';
-import { get } from '../src/api/client';
+import { get } from '../src/api/http/client';
 import { enqueue } from '../src/store/queue/enqueue';
 import { queuedActions } from '../src/store/queue/state';
 import { useSession } from '../src/store/session';

@@ -1,8 +1,8 @@
 import { keepAgentDirectory } from './api/agents';
 import { cacheUploaded } from './api/attachments';
 import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache';
-import { keepQueriesFresh } from './api/freshness';
-import { watchConnection } from './api/health';
+import { keepQueriesFresh } from './api/cache/freshness';
+import { watchConnection } from './api/http/health';
 import { eraseCacheFolder } from './store/cacheFolder';
 import { allDrafts, loadDrafts } from './store/drafts';
 import { keepLookupIndex } from './store/lookup/follow';

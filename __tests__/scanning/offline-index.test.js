@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { createReceipt } from '../../src/api/receiptDetails';
+import { createReceipt } from '../../src/api/receipts/details';
 import { knownTracking } from '../../src/api/trackings';
 import { listFiles, writeText } from '../../src/device/files';
 import { cacheFile } from '../../src/store/cacheFolder';

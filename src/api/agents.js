@@ -4,9 +4,9 @@ import { isOffline, useConnection } from '../store/connection';
 import { changed } from '../store/queue/effects';
 import { mentions } from '../utils/text';
 import { queryClient } from './cache';
-import { get, post } from './client';
-import { paths } from './paths';
-import { useList, useRecord, useScreenQuery } from './queries';
+import { get, post } from './http/client';
+import { paths } from './http/paths';
+import { useList, useRecord, useScreenQuery } from './cache/queries';
 
 export function useAgents(q) {
   const belongs = useCallback(

@@ -7,7 +7,7 @@ import { useQueue } from '../store/queue/state';
 import { useUser } from '../store/session';
 import { closeTray, readTray } from '../store/trays';
 import { queryClient } from './cache';
-import { paths } from './paths';
+import { paths } from './http/paths';
 
 /** A fetch that ends just after an upload may have started before it. */
 const OVERLAP_MS = 1000;

@@ -1,7 +1,7 @@
 import { readSecret } from '../device/keychain';
 import { beginSession, endSession } from '../store/session';
-import { post, postOpenly } from './client';
-import { paths } from './paths';
+import { post, postOpenly } from './http/client';
+import { paths } from './http/paths';
 
 export const signIn = async credentials =>
   beginSession(await postOpenly(paths.auth('login'), credentials));

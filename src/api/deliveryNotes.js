@@ -1,9 +1,9 @@
 import { changed, created } from '../store/queue/effects';
-import { paths } from './paths';
-import { useRecord } from './queries';
+import { paths } from './http/paths';
+import { useRecord } from './cache/queries';
 import { statusEffect } from './receipts';
-import { waitingMovement } from './waitingMovement';
-import { useWorkList } from './workList';
+import { waitingMovement } from './receipts/waitingMovement';
+import { useWorkList } from './cache/workList';
 
 const NO_LISTS = { receiptIds: [], receipts: [], movements: [] };
 

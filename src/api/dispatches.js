@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { changed, created, withEffects } from '../store/queue/effects';
 import { useEffectsSince } from '../store/queue/hooks';
-import { paths } from './paths';
-import { useRecord } from './queries';
+import { paths } from './http/paths';
+import { useRecord } from './cache/queries';
 import { receiptName, statusEffect } from './receipts';
-import { waitingMovement } from './waitingMovement';
-import { useWorkList } from './workList';
+import { waitingMovement } from './receipts/waitingMovement';
+import { useWorkList } from './cache/workList';
 
 const NO_LISTS = { receipts: [], movements: [] };
 

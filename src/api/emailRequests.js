@@ -1,4 +1,4 @@
-import { paths } from './paths';
+import { paths } from './http/paths';
 
 export const resendEmail = ({ id }) => ({
   title: 'Resend an email',

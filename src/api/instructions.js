@@ -1,8 +1,8 @@
 import { newId } from '../device/ids';
 import { clearDraft, readDraft, writeDraft } from '../store/drafts';
-import { request } from './client';
-import { refetchShown } from './freshness';
-import { paths } from './paths';
+import { request } from './http/client';
+import { refetchShown } from './cache/freshness';
+import { paths } from './http/paths';
 
 /** The same instruction keeps its key until it is accepted, also past a restart. */
 async function keyFor(draft, instruction) {

@@ -10,8 +10,8 @@ import { inDollars, toCents, toDollars } from '../../rules/money';
 import { newId } from '../device/ids';
 import { changed, created, withEffects } from '../store/queue/effects';
 import { agentSummary } from './agents';
-import { paths } from './paths';
-import { useList, useRecord } from './queries';
+import { paths } from './http/paths';
+import { useList, useRecord } from './cache/queries';
 
 function useInvoiceList({ agentId, q }, summarise) {
   const belongs = useCallback(

@@ -7,10 +7,10 @@ import { cacheFile } from '../store/cacheFolder';
 import { isOffline, useOffline } from '../store/connection';
 import { usePhoneChanges } from '../store/lookup/hooks';
 import { phoneCatalogue, useLookupIndex } from '../store/lookup/state';
-import { get } from './client';
-import { paths } from './paths';
-import { PASSING, useScreenQuery } from './queries';
-import { upload } from './upload';
+import { get } from './http/client';
+import { paths } from './http/paths';
+import { PASSING, useScreenQuery } from './cache/queries';
+import { upload } from './http/upload';
 
 /** How long a scan that the phone can answer waits for the server's fresher word. */
 const PATIENCE_MS = 800;

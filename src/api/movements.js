@@ -2,8 +2,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useActionsSince } from '../store/queue/hooks';
-import { paths } from './paths';
-import { useList } from './queries';
+import { paths } from './http/paths';
+import { useList } from './cache/queries';
 import { receiptName } from './receipts';
 
 /** How the log names each kind of record that can move. */

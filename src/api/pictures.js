@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { fileUri } from '../device/files';
 import { findPicture, keepDownloaded } from '../store/pictures';
-import { download } from './download';
-import { paths } from './paths';
+import { download } from './http/download';
+import { paths } from './http/paths';
 
 /** The picture's file on this phone, which is downloaded if it has to be. */
 export const pictureFile = async (picture, size) =>

@@ -1,7 +1,7 @@
 import { changed } from '../store/queue/effects';
-import { post } from './client';
-import { paths } from './paths';
-import { useList, useRecord } from './queries';
+import { post } from './http/client';
+import { paths } from './http/paths';
+import { useList, useRecord } from './cache/queries';
 
 export const useStaff = () => useList({ type: 'staff', url: paths.staff() });
 

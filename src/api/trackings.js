@@ -16,8 +16,8 @@ import {
 import { phoneCatalogue } from '../store/lookup/state';
 import { serverId } from '../store/queue/aliases';
 import { changed, created } from '../store/queue/effects';
-import { paths } from './paths';
-import { useList, useRecord } from './queries';
+import { paths } from './http/paths';
+import { useList, useRecord } from './cache/queries';
 
 const EMPTY = { alsoSerials: [] };
 

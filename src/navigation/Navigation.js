@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import HandScannerHost from '../screens/shared/scanning/HandScannerHost';
+import HandScannerHost from '../screens/shared/scanning/keyboard/HandScannerHost';
 import ForgotPassword from '../screens/shared/sign-in/ForgotPassword';
 import SignIn from '../screens/shared/sign-in/SignIn';
 import { colors } from '../theme';

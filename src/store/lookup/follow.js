@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { get } from '../../api/client';
-import { paths } from '../../api/paths';
+import { get } from '../../api/http/client';
+import { paths } from '../../api/http/paths';
 import { removeFolder } from '../../device/files';
 import { cacheFile } from '../cacheFolder';
 import { isOffline, useConnection } from '../connection';

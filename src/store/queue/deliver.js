@@ -1,5 +1,5 @@
-import { request } from '../../api/client';
-import { upload } from '../../api/upload';
+import { request } from '../../api/http/client';
+import { upload } from '../../api/http/upload';
 import { removeFile } from '../../device/files';
 import { keepUploaded } from '../pictures';
 import { currentUser } from '../session';

@@ -1,5 +1,5 @@
-import { TIMEOUT_MS } from '../../api/client';
-import { ApiError } from '../../api/errors';
+import { TIMEOUT_MS } from '../../api/http/client';
+import { ApiError } from '../../api/http/errors';
 import { newId } from '../../device/ids';
 import { isOffline, useConnection } from '../connection';
 import { currentUser } from '../session';

@@ -1,4 +1,4 @@
-import { checkConnection } from '../../api/health';
+import { checkConnection } from '../../api/http/health';
 import { isOffline, useConnection } from '../connection';
 import { currentUser, onUserChange } from '../session';
 import { retryDelayMs } from './delays';

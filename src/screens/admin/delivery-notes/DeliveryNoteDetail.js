@@ -3,8 +3,8 @@ import { noteName, useDeliveryNote } from '../../../api/deliveryNotes';
 import { Card, Page, Rows, Text } from '../../../components';
 import Documents from '../../shared/documents/Documents';
 import History from '../../shared/receipts/History';
-import LoadRow from '../dispatch/LoadRow';
-import { totalsOf } from '../dispatch/totals';
+import LoadRow from '../loads/LoadRow';
+import { totalsOf } from '../loads/totals';
 import NoteCard from './NoteCard';
 import NoteSteps from './NoteSteps';
 

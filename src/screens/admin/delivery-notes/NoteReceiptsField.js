@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button, Card, Notice, Rows } from '../../../components';
 import { joined } from '../../../utils/format';
-import LoadRow from '../dispatch/LoadRow';
-import { toggled } from '../dispatch/toggled';
-import ReceiptPicker from '../handover/ReceiptPicker';
+import LoadRow from '../loads/LoadRow';
+import { toggled } from '../loads/toggled';
+import ReceiptPicker from '../receipt-lists/ReceiptPicker';
 
 const SHIPPED = ['Shipped'];
 const NONE_SHIPPED = {

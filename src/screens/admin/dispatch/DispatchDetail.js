@@ -18,9 +18,9 @@ import History from '../../shared/receipts/History';
 import { useWrite } from '../../shared/saving/useWrite';
 import DispatchCard from './DispatchCard';
 import DispatchSteps from './DispatchSteps';
-import LoadRow from './LoadRow';
+import LoadRow from '../loads/LoadRow';
 import Packing from './Packing';
-import { totalsOf } from './totals';
+import { totalsOf } from '../loads/totals';
 
 function emptyState({ receiptCount, status }) {
   if (receiptCount) {

@@ -3,7 +3,7 @@ import { inWords } from '../../../../rules/statuses';
 import { closeDispatch, sendDispatch } from '../../../api/dispatches';
 import { Button, ButtonRow, confirm } from '../../../components';
 import { useWrite } from '../../shared/saving/useWrite';
-import { totalsOf } from './totals';
+import { totalsOf } from '../loads/totals';
 
 const summaryOf = dispatch => ({
   title: `Dispatch ${dispatch.number ?? 'this load'}?`,

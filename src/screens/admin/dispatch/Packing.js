@@ -5,11 +5,11 @@ import { packReceipts } from '../../../api/dispatches';
 import { Button, ButtonRow } from '../../../components';
 import { plural } from '../../../utils/format';
 import { useWrite } from '../../shared/saving/useWrite';
-import HandScans from '../../shared/scanning/HandScans';
+import HandScans from '../../shared/scanning/keyboard/HandScans';
 import ScanSheet from '../../shared/scanning/ScanSheet';
-import ReceiptPicker from '../handover/ReceiptPicker';
+import ReceiptPicker from '../receipt-lists/ReceiptPicker';
 import { packScanned } from './packScanned';
-import { toggled } from './toggled';
+import { toggled } from '../loads/toggled';
 
 const LOCATED = ['Located'];
 const NONE_LOCATED = {

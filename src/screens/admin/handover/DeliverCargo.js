@@ -2,7 +2,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useReceipt } from '../../../api/receipts';
 import WhenLoaded from '../../shared/saving/WhenLoaded';
 import StepForm from './StepForm';
-import WorkList from './WorkList';
+import WorkList from '../receipt-lists/WorkList';
 
 const TITLE = 'Deliver cargo';
 

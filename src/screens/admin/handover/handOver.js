@@ -1,5 +1,5 @@
 import { photoWrites } from '../../../api/attachments';
-import { paths } from '../../../api/paths';
+import { paths } from '../../../api/http/paths';
 import { newId } from '../../../device/ids';
 import { knownPosition } from './position';
 

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { MAX_INVOICE_LINES } from '../../../../rules/invoices';
 import { Button, Card, DateField, Field } from '../../../components';
-import AgentField from '../people/AgentField';
+import AgentField from '../people/agents/AgentField';
 import { BLANK_LINE } from './invoiceAsTyped';
 import LineFields from './LineFields';
 

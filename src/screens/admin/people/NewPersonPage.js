@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { refetchShown } from '../../../api/freshness';
+import { refetchShown } from '../../../api/cache/freshness';
 import { Card, Field, FormPage, toast } from '../../../components';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import PasswordDialog from './PasswordDialog';

@@ -1,6 +1,6 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { AWAITING_PICK } from '../../../../rules/statuses';
-import WorkList from '../handover/WorkList';
+import WorkList from '../receipt-lists/WorkList';
 
 const NOTHING_TO_PICK = {
   icon: ClipboardCheck,

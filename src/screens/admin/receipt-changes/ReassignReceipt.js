@@ -1,11 +1,11 @@
 import { reassignSchema } from '../../../../rules/schemas/receipts';
-import { reassignReceipt } from '../../../api/receiptDetails';
+import { reassignReceipt } from '../../../api/receipts/details';
 import { useReceipt } from '../../../api/receipts';
 import { Card, FormPage, Notice } from '../../../components';
 import ReceiptCard from '../../shared/receipts/ReceiptCard';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import ReasonField from '../handover/ReasonField';
-import AgentField from '../people/AgentField';
+import AgentField from '../people/agents/AgentField';
 
 function consequences({ status, instruction }) {
   return [

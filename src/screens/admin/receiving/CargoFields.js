@@ -1,7 +1,7 @@
 import { MAX_PIECES } from '../../../../rules/limits';
 import { Card, Facts, Field, FieldRow, Stepper } from '../../../components';
 import { joined } from '../../../utils/format';
-import AgentField from '../people/AgentField';
+import AgentField from '../people/agents/AgentField';
 import TrackingsField from '../trackings/TrackingsField';
 import Volume from './Volume';
 

@@ -1,7 +1,7 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../components';
-import WorkList from '../handover/WorkList';
+import WorkList from '../receipt-lists/WorkList';
 
 const NONE_EXPECTED = {
   icon: PackagePlus,

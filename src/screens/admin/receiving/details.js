@@ -1,4 +1,4 @@
-import { editReceipt } from '../../../api/receiptDetails';
+import { editReceipt } from '../../../api/receipts/details';
 import { serverId } from '../../../store/queue/aliases';
 import { asTyped } from '../../shared/saving/asTyped';
 

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { lazy } from 'yup';
 import { stepSchema } from '../../../../rules/schemas/receiptForms';
 import { newReceiptSchema } from '../../../../rules/schemas/receipts';
-import { createReceipt } from '../../../api/receiptDetails';
+import { createReceipt } from '../../../api/receipts/details';
 import { receiptName, useReceipt } from '../../../api/receipts';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import { STEP_DEFAULTS, stepWrites } from '../handover/stepWrites';

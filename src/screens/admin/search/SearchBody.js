@@ -5,7 +5,7 @@ import { Scroller, SearchField } from '../../../components';
 import { space } from '../../../theme';
 import { readTyped } from '../../shared/scanning/readTyped';
 import ScanSheet from '../../shared/scanning/ScanSheet';
-import { useHandScanner } from '../../shared/scanning/useHandScanner';
+import { useHandScanner } from '../../shared/scanning/keyboard/useHandScanner';
 import Matches from './Matches';
 import RecentLookups from './RecentLookups';
 import { useSearch } from './useSearch';

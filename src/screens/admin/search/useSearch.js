@@ -5,7 +5,7 @@ import { loneExactMatch } from '../../../../rules/lookup/lookUp';
 import { lookUpScan } from '../../../api/lookup';
 import { vibrate } from '../../../device/vibration';
 import { searchTextOf } from '../../shared/scanning/readTyped';
-import { useLatest } from '../../shared/scanning/useLatest';
+import { useLatest } from '../../../utils/useLatest';
 import { rememberLookup } from './recent';
 import { DETAIL_SCREENS } from './useShowsResult';
 

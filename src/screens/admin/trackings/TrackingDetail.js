@@ -14,7 +14,7 @@ import {
 import { serverId } from '../../../store/queue/aliases';
 import History from '../../shared/receipts/History';
 import { useWrite } from '../../shared/saving/useWrite';
-import ReceiptPicker from '../handover/ReceiptPicker';
+import ReceiptPicker from '../receipt-lists/ReceiptPicker';
 import TrackingChanges from './TrackingChanges';
 import TrackingSummary from './TrackingSummary';
 import { whereabouts } from './whereabouts';

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTrackings } from '../../../api/trackings';
 import { Button, List, Page, SearchField, Tabs } from '../../../components';
-import HandScans from '../../shared/scanning/HandScans';
+import HandScans from '../../shared/scanning/keyboard/HandScans';
 import { searchTextOf } from '../../shared/scanning/readTyped';
 import ScanSheet from '../../shared/scanning/ScanSheet';
 import TrackingCard from './TrackingCard';

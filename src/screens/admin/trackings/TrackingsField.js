@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, ButtonRow, Labelled } from '../../../components';
 import { serverId } from '../../../store/queue/aliases';
 import { plural } from '../../../utils/format';
-import HandScans from '../../shared/scanning/HandScans';
+import HandScans from '../../shared/scanning/keyboard/HandScans';
 import ScanSheet from '../../shared/scanning/ScanSheet';
 import ChosenTracking from './ChosenTracking';
 import TrackingPicker from './TrackingPicker';

@@ -1,7 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ATTACHMENTS } from '../../../../rules/limits';
-import { paths } from '../../../api/paths';
+import { paths } from '../../../api/http/paths';
 import { confirm, IconButton, Text } from '../../../components';
 import { space } from '../../../theme';
 import { plural } from '../../../utils/format';

@@ -1,4 +1,4 @@
-import { download } from '../../../api/download';
+import { download } from '../../../api/http/download';
 import { writeBytes } from '../../../device/files';
 import { shareFile } from '../../../device/share';
 import { cacheFile } from '../../../store/cacheFolder';

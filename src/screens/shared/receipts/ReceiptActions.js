@@ -6,7 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { RECEIPT_TABS } from '../../../../rules/statuses';
-import { paths } from '../../../api/paths';
+import { paths } from '../../../api/http/paths';
 import { Card, Row, Rows } from '../../../components';
 import { useSharePdf } from '../documents/useSharePdf';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_SCAN_LENGTH } from '../../../../rules/serials/readSerial';
 import { SearchField } from '../../../components';
-import HandScans from '../scanning/HandScans';
+import HandScans from '../scanning/keyboard/HandScans';
 import ScanSheet from '../scanning/ScanSheet';
 
 /** A search field that scans. `onScan` answers as it does for ScanSheet. */

@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { refetchShown } from '../../../api/freshness';
+import { refetchShown } from '../../../api/cache/freshness';
 import { toast } from '../../../components';
 import { enqueue, verdictOn } from '../../../store/queue/enqueue';
 import { ScreenClosing } from './closing';

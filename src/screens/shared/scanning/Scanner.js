@@ -7,12 +7,12 @@ import CodeCamera from '../../../device/CodeCamera';
 import { colors, space } from '../../../theme';
 import AimingFrame from './AimingFrame';
 import CameraTrouble from './CameraTrouble';
-import HandScanner from './HandScanner';
-import ManualEntry from './ManualEntry';
+import HandScanner from './keyboard/HandScanner';
+import ManualEntry from './keyboard/ManualEntry';
 import ScannerHeader from './ScannerHeader';
 import { useCameraAccess } from './useCameraAccess';
-import { useLatest } from './useLatest';
-import { useRemembered } from './useRemembered';
+import { useLatest } from '../../../utils/useLatest';
+import { useRemembered } from '../../../store/useRemembered';
 import { useScanning } from './useScanning';
 import WhichBox from './WhichBox';
 

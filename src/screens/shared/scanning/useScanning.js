@@ -6,7 +6,7 @@ import { vibrate } from '../../../device/vibration';
 import { isOffline } from '../../../store/connection';
 import { watchFrames } from './frameWatcher';
 import { faultIn, readTyped } from './readTyped';
-import { useLatest } from './useLatest';
+import { useLatest } from '../../../utils/useLatest';
 
 const READING = { tone: 'brand', message: 'Reading the picture…' };
 const NO_BARCODE =

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { oneAtATime } from '../../../utils/oneAtATime';
-import { useLatest } from './useLatest';
+import { useLatest } from '../../../utils/useLatest';
 import { buzzFor } from './verdicts';
 
 /**

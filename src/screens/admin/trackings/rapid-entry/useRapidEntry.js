@@ -9,7 +9,7 @@ import { clearDraft, readDraft, writeDraft } from '../../../../store/drafts';
 import { enqueue } from '../../../../store/queue/enqueue';
 import { onAccepted } from '../../../../store/queue/hooks';
 import { oneAtATime } from '../../../../utils/oneAtATime';
-import { useLatest } from '../../../shared/scanning/useLatest';
+import { useLatest } from '../../../../utils/useLatest';
 import {
   buzzFor,
   receiptLabelVerdict,

@@ -1,6 +1,6 @@
-import { newStaffSchema } from '../../../../rules/schemas/staff';
-import { createStaffMember } from '../../../api/staff';
-import NewPersonPage from './NewPersonPage';
+import { newStaffSchema } from '../../../../../rules/schemas/staff';
+import { createStaffMember } from '../../../../api/staff';
+import NewPersonPage from '../NewPersonPage';
 import StaffFields from './StaffFields';
 
 export default function NewStaffMember() {

@@ -1,12 +1,12 @@
-import { staffEditSchema } from '../../../../rules/schemas/staff';
+import { staffEditSchema } from '../../../../../rules/schemas/staff';
 import {
   editStaffMember,
   resetStaffPassword,
   useStaffMember,
-} from '../../../api/staff';
-import { asTyped } from '../../shared/saving/asTyped';
-import WhenLoaded from '../../shared/saving/WhenLoaded';
-import EditPersonPage from './EditPersonPage';
+} from '../../../../api/staff';
+import { asTyped } from '../../../shared/saving/asTyped';
+import WhenLoaded from '../../../shared/saving/WhenLoaded';
+import EditPersonPage from '../EditPersonPage';
 import StaffFields from './StaffFields';
 
 export default function EditStaffMember({ route }) {

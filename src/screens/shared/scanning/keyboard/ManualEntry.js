@@ -1,8 +1,8 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { IconButton } from '../../../components';
-import { colors, radius, space, touch, type } from '../../../theme';
+import { IconButton } from '../../../../components';
+import { colors, radius, space, touch, type } from '../../../../theme';
 import { useScannerLines } from './useScannerLines';
 
 /** Uncontrolled, so that a hand scanner can type here as fast as it likes. */

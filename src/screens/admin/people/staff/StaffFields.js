@@ -1,4 +1,4 @@
-import { Card, Field } from '../../../components';
+import { Card, Field } from '../../../../components';
 
 export default function StaffFields() {
   return (

@@ -1,7 +1,7 @@
-import { newAgentSchema } from '../../../../rules/schemas/agents';
-import { createAgent } from '../../../api/agents';
+import { newAgentSchema } from '../../../../../rules/schemas/agents';
+import { createAgent } from '../../../../api/agents';
 import AgentFields from './AgentFields';
-import NewPersonPage from './NewPersonPage';
+import NewPersonPage from '../NewPersonPage';
 
 export default function NewAgent() {
   return (

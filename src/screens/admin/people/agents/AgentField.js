@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
-import { useAgentDirectory } from '../../../api/agents';
-import { Field, PickerField } from '../../../components';
+import { UNKNOWN_AGENT } from '../../../../../rules/schemas/agents';
+import { useAgentDirectory } from '../../../../api/agents';
+import { Field, PickerField } from '../../../../components';
 
 const asOption = ({ id, code, name }) => ({
   value: id,

@@ -1,19 +1,19 @@
 import { useCallback, useMemo } from 'react';
-import { RECEIPT_COLUMNS } from '../../rules/lookup/feedRows';
-import { readReceiptSearch } from '../../rules/lookup/receiptSearch';
-import { readSerial } from '../../rules/serials/readSerial';
-import { RECEIPT_TABS } from '../../rules/statuses';
+import { RECEIPT_COLUMNS } from '../../../rules/lookup/feedRows';
+import { readReceiptSearch } from '../../../rules/lookup/receiptSearch';
+import { readSerial } from '../../../rules/serials/readSerial';
+import { RECEIPT_TABS } from '../../../rules/statuses';
 import {
   useFromPhone,
   useKnownReceipt,
   useOfflineAsOf,
   useReceiptsOrPhone,
-} from '../store/lookup/hooks';
-import { receiptsIn, receiptWithTrackings } from '../store/lookup/searches';
-import { phoneCatalogue } from '../store/lookup/state';
-import { queryClient } from './cache';
-import { paths } from './paths';
-import { useList, useRecord } from './queries';
+} from '../../store/lookup/hooks';
+import { receiptsIn, receiptWithTrackings } from '../../store/lookup/searches';
+import { phoneCatalogue } from '../../store/lookup/state';
+import { queryClient } from '../cache';
+import { paths } from '../http/paths';
+import { useList, useRecord } from '../cache/queries';
 
 const INDEXED_FIELDS = [...RECEIPT_COLUMNS, 'agent', 'trackings'];
 

@@ -1,5 +1,5 @@
-import { newId } from '../device/ids';
-import { currentUser } from '../store/session';
+import { newId } from '../../device/ids';
+import { currentUser } from '../../store/session';
 
 /** The row that a queued change of status will get in a record's history. */
 export const waitingMovement = (record, toStatus, facts) => ({

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { boxesInFrame } from '../../../../rules/serials/frame';
-import { isSure } from './frameWatcher';
-import { useLatest } from './useLatest';
+import { boxesInFrame } from '../../../../../rules/serials/frame';
+import { isSure } from '../frameWatcher';
+import { useLatest } from '../../../../utils/useLatest';
 
 /** Some scanners press Enter in the middle of a barcode, where it has a separator. */
 const SECOND_PART_MS = 200;

@@ -1,4 +1,4 @@
-import { fileExists, filePart } from '../device/files';
+import { fileExists, filePart } from '../../device/files';
 import { ApiError } from './errors';
 import { transfer } from './transfer';
 

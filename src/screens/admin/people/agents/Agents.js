@@ -1,10 +1,10 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useAgents } from '../../../api/agents';
-import { Button, List, Page, SearchField } from '../../../components';
-import { joined } from '../../../utils/format';
-import PersonCard from './PersonCard';
+import { useAgents } from '../../../../api/agents';
+import { Button, List, Page, SearchField } from '../../../../components';
+import { joined } from '../../../../utils/format';
+import PersonCard from '../PersonCard';
 
 export default function Agents({ navigation }) {
   const [search, setSearch] = useState('');

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
-import { isOffline, setOffline } from '../store/connection';
-import { useSession } from '../store/session';
+import { isOffline, setOffline } from '../../store/connection';
+import { useSession } from '../../store/session';
 import { noConnection, refusal } from './errors';
 
 const GATEWAY_FAILURES = [502, 503, 504];

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { useLatest } from './useLatest';
+import { useLatest } from '../../../../utils/useLatest';
 
 /** The screens that want a hand scanner's scans. The last one gets them. */
 export const useListeners = create(() => ({ listeners: [] }));

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { readDraft, writeDraft } from '../../../store/drafts';
+import { readDraft, writeDraft } from './drafts';
 
 /** State that this user finds again next time. A full phone just forgets it. */
 export function useRemembered(name, initial) {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { confirm, toast } from '../../../components';
-import { joined } from '../../../utils/format';
-import { faultIn, readTyped } from './readTyped';
+import { confirm, toast } from '../../../../components';
+import { joined } from '../../../../utils/format';
+import { faultIn, readTyped } from '../readTyped';
 import { useHandScanner } from './useHandScanner';
-import { useVerdicts } from './useVerdicts';
+import { useVerdicts } from '../useVerdicts';
 
 const TOASTS = { good: 'good', bad: 'bad' };
 

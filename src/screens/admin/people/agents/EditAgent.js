@@ -1,9 +1,13 @@
-import { agentEditSchema } from '../../../../rules/schemas/agents';
-import { editAgent, resetAgentPassword, useAgent } from '../../../api/agents';
-import { asTyped } from '../../shared/saving/asTyped';
-import WhenLoaded from '../../shared/saving/WhenLoaded';
+import { agentEditSchema } from '../../../../../rules/schemas/agents';
+import {
+  editAgent,
+  resetAgentPassword,
+  useAgent,
+} from '../../../../api/agents';
+import { asTyped } from '../../../shared/saving/asTyped';
+import WhenLoaded from '../../../shared/saving/WhenLoaded';
 import AgentFields from './AgentFields';
-import EditPersonPage from './EditPersonPage';
+import EditPersonPage from '../EditPersonPage';
 
 export default function EditAgent({ route }) {
   return (

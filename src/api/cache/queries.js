@@ -5,10 +5,10 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { listWithEffects, withEffects } from '../store/queue/effects';
-import { useEffectsSince } from '../store/queue/hooks';
-import { queryClient } from './cache';
-import { get } from './client';
+import { listWithEffects, withEffects } from '../../store/queue/effects';
+import { useEffectsSince } from '../../store/queue/hooks';
+import { queryClient } from './index';
+import { get } from '../http/client';
 
 /** Answers to typed text are not worth room on disk, or long in memory. */
 export const PASSING = { gcTime: 60_000, meta: { passing: true } };

@@ -1,11 +1,11 @@
 import axios from 'axios';
-import { readSecret } from '../device/keychain';
+import { readSecret } from '../../device/keychain';
 import {
   currentUser,
   endSession,
   renewSession,
   useSession,
-} from '../store/session';
+} from '../../store/session';
 import { signedOut } from './errors';
 import { paths } from './paths';
 import {

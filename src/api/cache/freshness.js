@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { useConnection } from '../store/connection';
-import { onAccepted } from '../store/queue/hooks';
-import { queryClient } from './cache';
+import { useConnection } from '../../store/connection';
+import { onAccepted } from '../../store/queue/hooks';
+import { queryClient } from './index';
 
 /** A run of scans causes one refetch, not one each. */
 const SETTLE_MS = 250;

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import { onNetworkChange } from '../device/network';
-import { isOffline, setOffline } from '../store/connection';
-import { useSession } from '../store/session';
+import { onNetworkChange } from '../../device/network';
+import { isOffline, setOffline } from '../../store/connection';
+import { useSession } from '../../store/session';
 import { request } from './client';
 import { paths } from './paths';
 

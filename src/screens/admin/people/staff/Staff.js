@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useStaff } from '../../../api/staff';
-import { Button, List, Page } from '../../../components';
-import PersonCard from './PersonCard';
+import { useStaff } from '../../../../api/staff';
+import { Button, List, Page } from '../../../../components';
+import PersonCard from '../PersonCard';
 
 export default function Staff({ navigation }) {
   const staff = useStaff();

@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { queryClient } from './cache';
+import { queryClient } from './index';
 import { recordQuery, useList } from './queries';
 
 const MOST_AHEAD = 10;

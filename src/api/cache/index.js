@@ -4,8 +4,8 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import storage from '../device/storage';
-import { currentUser } from '../store/session';
+import storage from '../../device/storage';
+import { currentUser } from '../../store/session';
 
 /** Android cannot read back a stored value over 2 MB, and the queue needs room. */
 const MOST_CHARACTERS = 600_000;

@@ -1,10 +1,10 @@
-import { isCorrection, RECEIPT_TABS, said } from '../../rules/statuses';
-import { newId } from '../device/ids';
-import { changed } from '../store/queue/effects';
-import { paths } from './paths';
+import { isCorrection, RECEIPT_TABS, said } from '../../../rules/statuses';
+import { newId } from '../../device/ids';
+import { changed } from '../../store/queue/effects';
+import { paths } from '../http/paths';
 import { waitingMovement } from './waitingMovement';
 
-export { isWhole, useReceipt, useReceipts } from './receiptQueries';
+export { isWhole, useReceipt, useReceipts } from './queries';
 
 export const receiptName = ({ number, tempCode }) => number ?? tempCode;
 

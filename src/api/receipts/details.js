@@ -1,11 +1,11 @@
-import { statusAfterReassigning } from '../../rules/statuses';
-import { volumeCuFt } from '../../rules/volume';
-import { newId } from '../device/ids';
-import { applyEffect, changed, created } from '../store/queue/effects';
-import { agentSummary } from './agents';
-import { paths } from './paths';
-import { receiptName, statusEffect } from './receipts';
-import { knownTracking, linkEffect } from './trackings';
+import { statusAfterReassigning } from '../../../rules/statuses';
+import { volumeCuFt } from '../../../rules/volume';
+import { newId } from '../../device/ids';
+import { applyEffect, changed, created } from '../../store/queue/effects';
+import { agentSummary } from '../agents';
+import { paths } from '../http/paths';
+import { receiptName, statusEffect } from './index';
+import { knownTracking, linkEffect } from '../trackings';
 
 // Nothing that handwriting confuses: no 0 or O, no 1 or I. With 32 characters,
 // every byte of the id picks among them evenly.

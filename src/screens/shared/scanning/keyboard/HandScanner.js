@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { focusIfFree } from '../../../device/focus';
+import { focusIfFree } from '../../../../device/focus';
 import { useScannerLines } from './useScannerLines';
 
 const REFOCUS_MS = 200;
