@@ -13,6 +13,7 @@ import { useConnection } from '../../src/store/connection';
 import { useQueue } from '../../src/store/queue/state';
 import { setServerAddress, useSession } from '../../src/store/session';
 import { dropRequests } from './native/networking';
+import { setConnected } from './phone';
 
 // Generous, because it only bounds how long a failing test takes.
 configure({ asyncUtilTimeout: 15_000 });
@@ -37,8 +38,9 @@ beforeEach(() => {
 afterEach(closeApp);
 
 /** Starts the app from what the phone has stored, closing it first if it runs. */
-export async function openApp() {
+export async function openApp(whileClosed) {
   closeApp();
+  whileClosed?.();
   running = render(<App />);
   await act(async () => {});
 }
@@ -68,8 +70,15 @@ export const see = async text => (await screen.findAllByText(text))[0];
 export const gone = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
+export async function goOffline() {
+  await setConnected(false);
+  await see(/^Offline/);
+}
+
 export const synced = () =>
-  waitFor(() => expect(useQueue.getState().actions).toEqual([]));
+  waitFor(() =>
+    expect(useQueue.getState().actions.map(({ title }) => title)).toEqual([]),
+  );
 
 export async function signIn({ email, password }) {
   await fill({ Email: email, Password: password });
