@@ -1,29 +1,10 @@
-import Database from 'better-sqlite3';
 import {
   CompiledQuery,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
-
-const BUSY_TIMEOUT_MS = 5000;
-const CACHED_STATEMENTS = 500;
-
-class CachingDatabase extends Database {
-  #statements = new Map();
-
-  prepare(text) {
-    let statement = this.#statements.get(text);
-    if (!statement) {
-      if (this.#statements.size >= CACHED_STATEMENTS) {
-        this.#statements.clear();
-      }
-      statement = super.prepare(text);
-      this.#statements.set(text, statement);
-    }
-    return statement;
-  }
-}
+import { Connection } from './sqlite-connection.js';
 
 // A deferred transaction that starts writing fails at once if another process
 // wrote first. An immediate one waits its turn.
@@ -33,21 +14,46 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
-// Lets a migration that is interrupted roll back whole.
-class TransactionalAdapter extends SqliteAdapter {
+class Adapter extends SqliteAdapter {
+  #writer;
+
+  constructor(writer) {
+    super();
+    this.#writer = writer;
+  }
+
+  // Lets a migration that is interrupted roll back whole.
   get supportsTransactionalDdl() {
     return true;
+  }
+
+  // Skips Kysely's queue for the connection when there is nothing to wait for.
+  // While another's transaction is open, a select reads what is committed.
+  runPrecompiled(db, compiled, parameters) {
+    const writer = this.#writer;
+    if (db.isTransaction === writer.inTransaction) {
+      return writer.rowsOf(compiled.sql, parameters);
+    }
+    const isSelect = compiled.query.kind === 'SelectQueryNode';
+    if (isSelect && !db.isTransaction && !writer.memory) {
+      return writer.reader.rowsOf(compiled.sql, parameters);
+    }
+    return db
+      .executeQuery({ ...compiled, parameters })
+      .then(({ rows }) => rows);
   }
 }
 
 export function sqliteDialect(file) {
-  const database = new CachingDatabase(file, { timeout: BUSY_TIMEOUT_MS });
+  const database = new Connection(file);
   database.pragma('journal_mode = WAL');
   // Not stored in the file: a reopened WAL database falls back to NORMAL.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Savepoints would otherwise spill into a temporary file.
+  database.pragma('temp_store = MEMORY');
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),
-    createAdapter: () => new TransactionalAdapter(),
+    createAdapter: () => new Adapter(database),
   });
 }
