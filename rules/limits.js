@@ -10,6 +10,9 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 
+// A search stops counting here, and its tabs say "50+".
+export const MOST_COUNTED_MATCHES = 50;
+
 export const MAX_ATTACHMENTS = 10;
 export const MAX_PICTURE_PX = 1600;
 export const MAX_PICTURE_BYTES = 5 * 1024 * 1024;

@@ -31,3 +31,13 @@ export async function nextNumber(trx, prefix) {
     .executeTakeFirstOrThrow();
   return `${prefix}${value}`;
 }
+
+// There are no gaps, so this is also how many records bear the prefix.
+export async function numbersGiven(db, prefix) {
+  const last = await db
+    .selectFrom('counters')
+    .select('value')
+    .where('name', '=', prefix)
+    .executeTakeFirst();
+  return last ? last.value - FIRST_NUMBER + 1 : 0;
+}

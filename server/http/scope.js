@@ -79,6 +79,10 @@ const OWNERSHIP = {
 
 export const isAdmin = user => user.role === 'admin';
 
+// Whether a list shows only one agent's records, by right or by its filter.
+export const isOfOneAgent = (user, agentId) =>
+  !isAdmin(user) || Boolean(agentId);
+
 // The start of every query that an agent can cause: `selectFrom(table)`,
 // narrowed to the rows this user may see.
 export function selectVisible(db, user, table) {

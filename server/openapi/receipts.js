@@ -1,3 +1,4 @@
+import { MOST_COUNTED_MATCHES } from '../../rules/limits.js';
 import {
   ATTACHMENT_KINDS,
   PARENT_TYPES,
@@ -137,7 +138,7 @@ export const RECEIPTS = {
       optional: {
         counts: noted(
           record({ pending: integer, shipped: integer }),
-          'With `tab`: the matches in each tab',
+          `With \`tab\`: the receipts in each tab. With \`q\`, counting stops at ${MOST_COUNTED_MATCHES}`,
         ),
       },
     },

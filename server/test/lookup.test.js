@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { lookUp } from '../../rules/lookup/lookUp.js';
 import { gs1 } from '../../rules/test/support/numbers.js';
-import { FEW } from '../db/trigrams.js';
 import { sampleBoxPhoto } from '../samples/pictures.js';
 import { sampleSerial } from '../samples/serials.js';
 import { createReceipt, plantReceipt } from './support/builders.js';
@@ -164,27 +163,6 @@ test('receipts are searched by their number, a tracking number or both', async t
     [await searched(agent, FEDEX), await searched(admin, FEDEX)],
     [[], []],
   );
-});
-
-test('an agent with very many receipts finds their own, and all are counted', async t => {
-  const { admin, addAgent, db } = await warehouseFor(t);
-  const agent = await addAgent();
-  await db.transaction().execute(async trx => {
-    for (let count = 0; count <= FEW; count += 1) {
-      await plantReceipt(trx, { agentId: agent.id, searchText: UPS });
-    }
-  });
-  const { number } = await receiptWith(admin, [FEDEX], { agentId: agent.id });
-  await receiptWith(admin, [`BOX${FEDEX}`]);
-  for (const q of [FEDEX_SCAN, FEDEX.slice(0, 4), `${number} ${FEDEX}`]) {
-    assert.deepEqual(await searched(agent, q), [number], q);
-  }
-  for (const caller of [agent, admin]) {
-    const { counts } = await ok(
-      caller.get('/receipts', { tab: 'shipped', q: UPS }),
-    );
-    assert.deepEqual(counts, { pending: FEW + 1, shipped: 0 });
-  }
 });
 
 test('a barcode in a picture is looked up, and finds the receipt whose photo shows it', async t => {

@@ -102,7 +102,8 @@ async function instructions({ records, index }) {
     state: 'text not null',
     createdAt: 'text not null',
   });
-  await index('instructions', ['receiptId', 'seq']);
+  // With the agent, or SQLite finds one receipt's among all of that agent's.
+  await index('instructions', ['receiptId', 'agentId', 'seq']);
   await index('instructions', ['agentId', 'seq']);
   await index('instructions', ['receiptId'], {
     unique: true,
@@ -182,7 +183,7 @@ async function invoices({ table, records, index }) {
     status: 'text not null',
     createdAt: 'text not null',
   });
-  await index('invoices', ['agentId', 'seq']);
+  await index('invoices', ['agentId', 'seq', 'number']);
   await index('invoices', ['status', 'agentId', 'totalCents', 'paidCents']);
 
   await table('invoiceLines', {

@@ -16,9 +16,9 @@ export async function up(db) {
     // The numbers of a receipt's trackings, so that one agent's search is one pass over one index.
     `alter table receipts add column search_text text not null default ''`,
     ...dialect.setUp,
-    ...dialect.trigrams('tracking_serials', 'search_text'),
-    ...dialect.trigrams('receipts', 'search_text'),
-    ...dialect.trigrams('receipts', 'number'),
+    ...dialect.trigrams('tracking_serials', ['search_text']),
+    ...dialect.trigrams('receipts', ['number', 'temp_code', 'search_text']),
+    ...dialect.trigrams('invoices', ['number']),
     ...['agents', 'receipts', 'trackings'].flatMap(dialect.logChanges),
   ]);
 }
@@ -47,16 +47,17 @@ const SQLITE = {
     `create index receipts_search on receipts (agent_id, tab, seq, number, search_text)`,
     `create table changes (seq integer primary key, table_name text not null, record_seq integer not null)`,
   ],
-  trigrams(table, column) {
-    const index = `${table}_${column}_trigrams`;
-    const add = `insert into ${index} (rowid, ${column}) values (new.seq, new.${column});`;
-    const remove = `insert into ${index} (${index}, rowid, ${column}) values ('delete', old.seq, old.${column});`;
+  trigrams(table, columns) {
+    const index = `${table}_trigrams`;
+    const valuesOf = row => ['seq', ...columns].map(name => `${row}.${name}`);
+    const add = `insert into ${index} (rowid, ${columns}) values (${valuesOf('new')});`;
+    const remove = `insert into ${index} (${index}, rowid, ${columns}) values ('delete', ${valuesOf('old')});`;
     return [
-      `create virtual table ${index} using fts5 (${column}, content = ${table}, content_rowid = seq,
+      `create virtual table ${index} using fts5 (${columns}, content = ${table}, content_rowid = seq,
         tokenize = 'trigram case_sensitive 1', detail = none, columnsize = 0)`,
       `create trigger ${index}_insert after insert on ${table} begin ${add} end`,
       `create trigger ${index}_delete after delete on ${table} begin ${remove} end`,
-      `create trigger ${index}_update after update of ${column} on ${table} begin ${remove} ${add} end`,
+      `create trigger ${index}_update after update of ${columns} on ${table} begin ${remove} ${add} end`,
     ];
   },
   logChanges: table =>
@@ -81,9 +82,11 @@ const POSTGRES = {
       insert into changes (table_name, record_seq) values (tg_table_name, new.seq);
       return null; end $$`,
   ],
-  trigrams: (table, column) => [
-    `create index ${table}_${column}_trigrams on ${table} using gin (${column} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
-  ],
+  trigrams: (table, columns) =>
+    columns.map(
+      column =>
+        `create index ${table}_${column}_trigrams on ${table} using gin (${column} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+    ),
   logChanges: table => [
     `create trigger ${table}_log after insert or update on ${table} for each row execute function log_change()`,
   ],

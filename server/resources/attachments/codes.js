@@ -1,16 +1,14 @@
+import { precompiled } from '../../db/precompiled.js';
+
 const MOST_RECEIPTS = 20;
 
-/**
- * Receipts whose documents or dock photos show a barcode with one of these
- * keys (see readSerial), newest picture first. For admins: it is not scoped.
- */
-export async function receiptIdsShowing(db, keys) {
-  const pictures = await db
+const selectShowing = precompiled((db, slot) =>
+  db
     .selectFrom('attachmentCodes')
     .innerJoin('attachments', 'attachments.id', 'attachmentCodes.attachmentId')
     .leftJoin('movements', 'movements.id', 'attachments.parentId')
     .select(['parentType', 'parentId', 'movements.receiptId'])
-    .where('attachmentCodes.code', 'in', keys)
+    .where('attachmentCodes.code', '=', slot('key'))
     .where(eb =>
       eb('parentType', '=', 'receipt').or(
         'movements.receiptId',
@@ -19,8 +17,15 @@ export async function receiptIdsShowing(db, keys) {
       ),
     )
     .orderBy('attachments.seq', 'desc')
-    .limit(MOST_RECEIPTS)
-    .execute();
+    .limit(MOST_RECEIPTS),
+);
+
+/**
+ * Receipts whose documents or dock photos show a barcode with this key
+ * (see readSerial), newest picture first. For admins: it is not scoped.
+ */
+export async function receiptIdsShowing(db, key) {
+  const pictures = await selectShowing(db, { key });
   const receiptIds = pictures.map(({ parentType, parentId, receiptId }) =>
     parentType === 'receipt' ? parentId : receiptId,
   );

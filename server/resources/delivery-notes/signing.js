@@ -1,4 +1,5 @@
 import { among } from '../../db/lists.js';
+import { paced } from '../../db/pace.js';
 import { statusChanged } from '../../http/refusals/receipts.js';
 import {
   coveredReceiptChanged,
@@ -115,7 +116,7 @@ export async function deliverNote(trx, user, input) {
     : note;
 
   const signing = await signingOf(trx, note.id);
-  for (const receipt of receipts) {
+  for await (const receipt of paced(receipts)) {
     await changeStatus(trx, user, receipt, {
       status: 'Delivered',
       signer: signed.signerName,

@@ -1,10 +1,10 @@
 import { numberSought } from '../../../rules/invoices.js';
 import { toDollars } from '../../../rules/money.js';
-import { holds } from '../../db/holds.js';
 import { among } from '../../db/lists.js';
+import { search } from '../../db/search.js';
 import { pageOf, whereGiven } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
-import { selectVisible } from '../../http/scope.js';
+import { isOfOneAgent, selectVisible } from '../../http/scope.js';
 import { agentOf, withAgent } from '../agents/summary.js';
 import { attachmentsOf } from '../attachments/queries.js';
 import { lockRows } from '../../db/locks.js';
@@ -62,12 +62,16 @@ async function balanceOf(db, user, agentId) {
 }
 
 export async function listInvoices(db, user, { agentId, q, ...page }) {
-  const query = selectInvoices(db, user)
-    .$call(whereGiven({ 'invoices.agentId': agentId }))
-    .$if(Boolean(q), all => all.where(holds(db, 'number', numberSought(q))));
+  const invoices = selectVisible(db, user, 'invoices').$call(
+    whereGiven({ agentId }),
+  );
+  const { query, by } = await search(db, 'invoices', invoices, {
+    ways: q && [{ number: numberSought(q) }],
+    ofOneAgent: isOfOneAgent(user, agentId),
+  });
   return {
-    ...(await pageOf(query, page, {
-      by: ['invoices.seq'],
+    ...(await pageOf(query.$call(withAgent('invoices')), page, {
+      by: [by],
       present: rows => presentInvoices(db, rows),
     })),
     balance: await balanceOf(db, user, agentId),

@@ -64,7 +64,7 @@ const selectEnding = trackingsAmong((db, slot) => {
 });
 
 const selectContaining = trackingsAmong((db, slot) =>
-  newestContaining(db, 'tracking_serials', 'search_text', {
+  newestContaining(db, 'trackingSerials', 'searchText', {
     text: slot('term'),
     trigrams: slot('trigrams'),
     limit: slot('limit'),
@@ -82,7 +82,7 @@ export function databaseIndex(db, user) {
     receiptsStarting: (start, limit) =>
       receipts(selectStarting(db, { start, end: start + LAST, limit })),
     async receiptsPicturing(key) {
-      const ids = await receiptIdsShowing(db, [key]);
+      const ids = await receiptIdsShowing(db, key);
       if (ids.length === 0) {
         return [];
       }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { happenedAt, now } from '../../clock.js';
-import { precompiled } from '../../db/precompiled.js';
+import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { idTaken } from '../../http/refusals/general.js';
 import { queueEmail } from '../email-requests/queue.js';
 
@@ -11,10 +11,10 @@ const COLUMNS = [
   'signedMovementId', 'note', 'signer', 'location', 'lat', 'lon',
 ];
 
-const insertMovement = precompiled((db, slot) =>
+const insertMovement = precompiled(db =>
   db
     .insertInto('movements')
-    .values(Object.fromEntries(COLUMNS.map(column => [column, slot(column)])))
+    .values(slotsFor(COLUMNS))
     .onConflict(conflict => conflict.column('id').doNothing())
     .returning('id'),
 );

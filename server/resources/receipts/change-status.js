@@ -4,6 +4,7 @@ import {
   RECEIPT_TABS,
 } from '../../../rules/statuses.js';
 import { happenedAt, now } from '../../clock.js';
+import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { shelfNeeded, statusChanged } from '../../http/refusals/receipts.js';
 import { recordMovement } from '../movements/record.js';
 import { requireSignature } from '../movements/signing.js';
@@ -16,6 +17,29 @@ const MOVEMENT_TYPES = {
 };
 
 const hasLeft = status => RECEIPT_TABS.shipped.includes(status);
+
+// prettier-ignore
+const COLUMNS = [
+  'status', 'agentId', 'location', 'dispatchId', 'receivedAt', 'shippedAt', 'updatedAt',
+];
+
+const updateIfUnchanged = precompiled((db, slot) =>
+  db
+    .updateTable('receipts')
+    .set(slotsFor(COLUMNS))
+    .where('id', '=', slot('id'))
+    .where('status', '=', slot('fromStatus'))
+    .where('agentId', '=', slot('fromAgentId'))
+    .where('dispatchId', 'is not distinct from', slot('fromDispatchId'))
+    .returning('id'),
+);
+
+const turnInstructions = precompiled((db, slot) =>
+  db
+    .updateTable('instructions')
+    .set({ state: slot('to') })
+    .where(eb => eb.and({ receiptId: slot('receiptId'), state: slot('from') })),
+);
 
 export const conflictOver = async (trx, user, receipt) =>
   statusChanged(await getReceipt(trx, user, receipt));
@@ -38,19 +62,16 @@ export async function changeStatus(trx, user, receipt, change) {
   }
 
   const columns = columnsAfter(receipt, change, happenedAt(user));
-  const changed = await trx
-    .updateTable('receipts')
-    .set({ ...columns, status, agentId, updatedAt: now() })
-    .where(eb =>
-      eb.and({
-        id: receipt.id,
-        status: receipt.status,
-        agentId: receipt.agentId,
-      }),
-    )
-    .where('dispatchId', receipt.dispatchId ? '=' : 'is', receipt.dispatchId)
-    .returning('id')
-    .executeTakeFirst();
+  const [changed] = await updateIfUnchanged(trx, {
+    ...columns,
+    status,
+    agentId: agentId ?? receipt.agentId,
+    updatedAt: now(),
+    id: receipt.id,
+    fromStatus: receipt.status,
+    fromAgentId: receipt.agentId,
+    fromDispatchId: receipt.dispatchId,
+  });
   if (!changed) {
     throw await conflictOver(trx, user, receipt);
   }
@@ -104,17 +125,16 @@ function dispatchAfter(receipt, { status, correction, dispatchId }) {
 }
 
 async function followWithInstruction(trx, receipt, { status, agentId }) {
-  const instructions = trx
-    .updateTable('instructions')
-    .where('receiptId', '=', receipt.id);
-  const turn = (from, state) =>
-    instructions.set({ state }).where('state', '=', from).execute();
+  const turn = (from, to) =>
+    turnInstructions(trx, { receiptId: receipt.id, from, to });
 
   if (hasLeft(receipt.status) && !hasLeft(status)) {
     await turn('Applied', 'Open');
     // What an earlier owner asked for does not come back to life.
-    await instructions
+    await trx
+      .updateTable('instructions')
       .set({ state: 'Cancelled' })
+      .where('receiptId', '=', receipt.id)
       .where('agentId', '!=', receipt.agentId)
       .execute();
   }

@@ -1,39 +1,66 @@
+import { MOST_COUNTED_MATCHES } from '../../../rules/limits.js';
+import { readReceiptSearch } from '../../../rules/lookup/receiptSearch.js';
+import { RECEIPT_TABS } from '../../../rules/statuses.js';
 import { among } from '../../db/lists.js';
+import { numbersGiven } from '../../db/records.js';
+import { search } from '../../db/search.js';
 import { pageOf, whereAnyOf, whereGiven } from '../../http/paging.js';
-import { selectVisible } from '../../http/scope.js';
-import { matchingReceipts } from '../lookup/receipt-search.js';
+import { isOfOneAgent, selectVisible } from '../../http/scope.js';
 import { presentReceipt, selectReceipts } from './view.js';
 
-export async function listReceipts(db, user, input) {
-  const { tab, q, status, agentId, order, ...page } = input;
-  const matches = q && (await matchingReceipts(db, user, q));
+const waysOf = q =>
+  readReceiptSearch(q).map(({ serial, ...numbers }) => ({
+    ...numbers,
+    ...(serial && { searchText: serial }),
+  }));
+
+// The query for a list's receipts, and the column to order it `by`.
+async function receiptsListed(db, user, { tab, q, status, agentId }) {
   const receipts = selectVisible(db, user, 'receipts')
-    .$call(whereGiven({ agentId }))
-    .$call(whereAnyOf('status', status))
-    .$if(Boolean(matches), all => all.where(matches));
+    .$call(whereGiven({ tab, agentId }))
+    .$call(whereAnyOf('status', status));
+  const { query, by } = await search(db, 'receipts', receipts, {
+    ways: q && waysOf(q),
+    ofOneAgent: isOfOneAgent(user, agentId),
+  });
+  // Pending cargo is recent, which rules out years of matches unread.
+  const oldest = receipts.select('seq').orderBy('seq').limit(1);
+  return {
+    query: q && tab === 'pending' ? query.where(by, '>=', oldest) : query,
+    by,
+  };
+}
+
+export async function listReceipts(db, user, input) {
+  const { limit, cursor, order, ...filters } = input;
+  const { query, by } = await receiptsListed(db, user, filters);
 
   // The page is chosen from the indexes alone. With the agents joined in,
   // SQLite would sort every match of a filter on several statuses.
   const direction = order === 'oldest' ? 'asc' : 'desc';
   const list = await pageOf(
-    receipts.select('seq').$call(whereGiven({ tab })),
-    page,
+    query.select(by),
+    { limit, cursor },
     {
-      by: ['seq'],
+      by: [by],
       direction,
-      present: rows =>
-        receiptsAt(
-          db,
-          user,
-          rows.map(row => row.seq),
-          direction,
-        ),
+      present: rows => receiptsAt(db, user, rows, direction),
     },
   );
-  return tab ? { ...list, counts: await countByTab(receipts) } : list;
+  if (!filters.tab) {
+    return list;
+  }
+  const shown = list.items.length;
+  const tellsCount =
+    !cursor && (!list.nextCursor || shown >= MOST_COUNTED_MATCHES);
+  const counts = filters.q
+    ? await countMatches(db, user, filters, tellsCount ? shown : null)
+    : await countTabs(db, user, filters);
+  return { ...list, counts };
 }
 
-async function receiptsAt(db, user, seqs, direction) {
+async function receiptsAt(db, user, page, direction) {
+  const seqs = page.map(row => row.seq);
   const rows = await selectReceipts(db, user)
     .where(among(db, 'receipts.seq', seqs, 'bigint'))
     .orderBy('receipts.seq', direction)
@@ -41,12 +68,34 @@ async function receiptsAt(db, user, seqs, direction) {
   return rows.map(row => presentReceipt(user, row));
 }
 
+const count = async query =>
+  (await query.select(eb => eb.fn.countAll().as('count')).executeTakeFirst())
+    .count;
+
 // Shipped receipts pile up for years. Counting all and taking the pending ones
-// away is quicker than testing each for its tab.
-async function countByTab(receipts) {
-  const count = async query =>
-    (await query.select(eb => eb.fn.countAll().as('count')).executeTakeFirst())
-      .count;
-  const pending = await count(receipts.where('tab', '=', 'pending'));
-  return { pending, shipped: Math.max(0, (await count(receipts)) - pending) };
+// away is quicker, and the warehouse has as many as it has given numbers.
+async function countTabs(db, user, { status, agentId }) {
+  const { query } = await receiptsListed(db, user, { status, agentId });
+  const pending = await count(query.where('tab', '=', 'pending'));
+  const isEverything = !status && !isOfOneAgent(user, agentId);
+  const all = await (isEverything ? numbersGiven(db, 'WR') : count(query));
+  return { pending, shipped: Math.max(0, all - pending) };
+}
+
+// `shown` is the count of the tab in `filters`, if its page has told already.
+async function countMatches(db, user, filters, shown) {
+  async function countIn(tab) {
+    const { query, by } = await receiptsListed(db, user, { ...filters, tab });
+    const newest = query
+      .select(by)
+      .orderBy(by, 'desc')
+      .limit(MOST_COUNTED_MATCHES);
+    return count(db.selectFrom(newest.as('matches')));
+  }
+  const counts = {};
+  for (const tab of Object.keys(RECEIPT_TABS)) {
+    const known = tab === filters.tab ? shown : null;
+    counts[tab] = Math.min(known ?? (await countIn(tab)), MOST_COUNTED_MATCHES);
+  }
+  return counts;
 }

@@ -8,6 +8,7 @@ import {
 import { findVisible } from '../../http/scope.js';
 import { changeTracking } from './change.js';
 import { lockRows } from '../../db/locks.js';
+import { paced } from '../../db/pace.js';
 import { selectTrackings } from './queries.js';
 import { reindexReceipt } from './serials.js';
 
@@ -38,7 +39,8 @@ export async function linkTrackings(
   if (rows.length < new Set(ids).size) {
     throw unknownTracking(field);
   }
-  for (const row of rows.filter(found => found.receiptId !== receiptId)) {
+  const joining = rows.filter(row => row.receiptId !== receiptId);
+  for await (const row of paced(joining)) {
     if (row.receiptId) {
       throw onAnotherReceipt(field, row);
     }
@@ -69,7 +71,8 @@ export async function unlinkTrackings(trx, user, receiptId, ids) {
     return;
   }
   const rows = await lockedRows(trx, user, ids);
-  for (const row of rows.filter(found => found.receiptId === receiptId)) {
+  const leaving = rows.filter(row => row.receiptId === receiptId);
+  for await (const row of paced(leaving)) {
     const status = trackingStatusWhen(row.status, { linked: false });
     await changeTracking(
       trx,

@@ -1,50 +1,53 @@
+import { sql } from 'kysely';
 import { foldLookalikes } from '../../../rules/lookup/nearMisses.js';
 import { readSerial } from '../../../rules/serials/readSerial.js';
 import { holds } from '../../db/holds.js';
 import { among } from '../../db/lists.js';
-import { FEW, fewContaining, ifFew } from '../../db/trigrams.js';
+import { search } from '../../db/search.js';
 import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { isAdmin, selectVisible } from '../../http/scope.js';
 import { presentTracking, selectTrackings } from './queries.js';
 
+// With more of the warehouse's boxes than this, a page fills sooner from the newest.
+const FEW = 1500;
+
 // Pages by the matching number, which is read in order. A box that matches by two comes once.
-async function searching(db, trackings, q) {
+async function searching(db, trackings, q, ofOneAgent) {
   const term = foldLookalikes(readSerial(q).key);
-  const seqs = term
-    ? await fewContaining(db, 'tracking_serials', 'search_text', term)
-    : [];
+  const numbers = trackings.innerJoin(
+    'trackingSerials',
+    'trackingSerials.trackingId',
+    'trackings.id',
+  );
+  const { query, by } = await search(db, 'trackingSerials', numbers, {
+    ways: term ? [{ searchText: term }] : [],
+    ofOneAgent,
+  });
   const earlierMatch = db
     .selectFrom('trackingSerials as earlier')
     .select('earlier.seq')
-    .whereRef('earlier.trackingId', '=', 'own.trackingId')
-    .whereRef('earlier.seq', '<', 'own.seq')
+    .whereRef('earlier.trackingId', '=', 'trackingSerials.trackingId')
+    .whereRef('earlier.seq', '<', 'trackingSerials.seq')
     .where(holds(db, 'earlier.searchText', term));
-  return trackings
-    .innerJoin('trackingSerials as own', 'own.trackingId', 'trackings.id')
-    .where(
-      seqs
-        ? among(db, 'own.seq', seqs, 'bigint')
-        : holds(db, 'own.searchText', term),
-    )
-    .where(eb => eb.not(eb.exists(earlierMatch)));
+  return { query: query.where(eb => eb.not(eb.exists(earlierMatch))), by };
 }
 
-// Most agents have so few of the warehouse's boxes that it is quicker to start from their receipts.
-async function ownTrackings(db, user) {
-  const trackings = selectVisible(db, user, 'trackings');
+// Most agents have so few boxes that it is quicker to start from their receipts.
+// Answers the `seq` of each, or null for staff and for an agent with many.
+async function fewOwnTrackings(db, user) {
   if (isAdmin(user)) {
-    return trackings;
+    return null;
   }
-  const seqs = await ifFew(
-    db,
-    selectVisible(db, user, 'receipts')
-      .innerJoin('trackings', 'trackings.receiptId', 'receipts.id')
-      .select('trackings.seq')
-      .limit(FEW),
-  );
-  return seqs
-    ? trackings.where(among(db, 'trackings.seq', seqs, 'bigint'))
-    : trackings;
+  const own = selectVisible(db, user, 'receipts')
+    .innerJoin('trackings', 'trackings.receiptId', 'receipts.id')
+    .select('trackings.seq')
+    .limit(FEW);
+  const { rows } =
+    await sql`select count(*) as count, string_agg(cast(seq as text), ',') as seqs from ${own} as own`.execute(
+      db,
+    );
+  const [{ count, seqs }] = rows;
+  return count < FEW ? JSON.parse(`[${seqs ?? ''}]`) : null;
 }
 
 async function presentPage(db, user, page) {
@@ -67,22 +70,21 @@ export async function listTrackings(
   user,
   { q, status, unlinked, ...page },
 ) {
-  let query = (await ownTrackings(db, user))
+  const few = await fewOwnTrackings(db, user);
+  const trackings = selectVisible(db, user, 'trackings')
     .where('trackings.undoneAt', 'is', null)
-    .$call(whereAnyOf('trackings.status', status));
-  if (unlinked != null) {
-    query = query.where(
-      'trackings.receiptId',
-      unlinked ? 'is' : 'is not',
-      null,
+    .$if(Boolean(few), all =>
+      all.where(among(db, 'trackings.seq', few, 'bigint')),
+    )
+    .$call(whereAnyOf('trackings.status', status))
+    .$if(unlinked != null, all =>
+      all.where('trackings.receiptId', unlinked ? 'is' : 'is not', null),
     );
-  }
-  if (q) {
-    query = await searching(db, query, q);
-  }
-  const order = q ? 'own.seq' : 'trackings.seq';
-  return pageOf(query.select(['trackings.id', order]), page, {
-    by: [order],
+  const { query, by } = q
+    ? await searching(db, trackings, q, Boolean(few))
+    : { query: trackings, by: 'trackings.seq' };
+  return pageOf(query.select(['trackings.id', by]), page, {
+    by: [by],
     present: rows => presentPage(db, user, rows),
   });
 }

@@ -6,7 +6,7 @@ import {
   numbersToAdd,
 } from '../../../rules/serials/sameBox.js';
 import { happenedAt, now } from '../../clock.js';
-import { precompiled } from '../../db/precompiled.js';
+import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { idTaken } from '../../http/refusals/general.js';
 import { twoBoxes } from '../../http/refusals/trackings.js';
 import { withStatus } from '../../http/write.js';
@@ -26,10 +26,10 @@ const COLUMNS = [
   'registeredBy', 'registeredAt', 'updatedAt',
 ];
 
-const insertTracking = precompiled((db, slot) =>
+const insertTracking = precompiled(db =>
   db
     .insertInto('trackings')
-    .values(Object.fromEntries(COLUMNS.map(column => [column, slot(column)])))
+    .values(slotsFor(COLUMNS))
     .onConflict(conflict => conflict.column('id').doNothing())
     .returning('id'),
 );

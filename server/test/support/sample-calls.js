@@ -112,9 +112,11 @@ function accountWrites({ db, owner, addAgent, addAdmin }) {
   };
 }
 
+// Past the numbers of any sample warehouse, since the benchmarks use these too.
+let serials = 9_000_000;
+const newSerial = () => sampleSerial('FedEx', serials++);
+
 function cargoWrites({ db, admin, owner, addAgent, records }) {
-  let count = 0;
-  const newSerial = () => sampleSerial('FedEx', ++count);
   const newTracking = () => registered(admin, newSerial());
   const receiptAt = status => () =>
     plantReceipt(db, { agentId: owner.id, status });

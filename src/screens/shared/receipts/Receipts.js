@@ -1,10 +1,10 @@
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { MOST_COUNTED_MATCHES } from '../../../../rules/limits';
 import { inWords, RECEIPT_TABS } from '../../../../rules/statuses';
 import { useReceipts } from '../../../api/receipts';
 import { List, Notice, Page, Tabs } from '../../../components';
-import { plural } from '../../../utils/format';
 import { searchTextOf } from '../scanning/readTyped';
 import ReceiptCard from './ReceiptCard';
 import ReceiptSearch from './ReceiptSearch';
@@ -40,6 +40,10 @@ export default function Receipts({ navigation }) {
   const receipts = useReceipts({ tab, q });
   const otherTab = TABS.find(name => name !== tab);
   const elsewhere = receipts.counts?.[otherTab];
+  const countIn = name =>
+    q && receipts.counts?.[name] >= MOST_COUNTED_MATCHES
+      ? `${MOST_COUNTED_MATCHES}+`
+      : receipts.counts?.[name];
   const unanswered = receipts.error?.unreachable;
 
   const searchFor = scan => setSearch(searchTextOf(scan));
@@ -51,7 +55,7 @@ export default function Receipts({ navigation }) {
         options={TABS.map(value => ({
           value,
           label: inWords(value),
-          count: receipts.counts?.[value],
+          count: countIn(value),
         }))}
         value={tab}
         onChange={setTab}
@@ -67,7 +71,7 @@ export default function Receipts({ navigation }) {
             />
             {!!q && elsewhere > 0 && (
               <Notice
-                message={`${plural(elsewhere, 'match', 'matches')} in ${inWords(otherTab)}`}
+                message={`${countIn(otherTab)} ${elsewhere === 1 ? 'match' : 'matches'} in ${inWords(otherTab)}`}
                 action={{ label: 'Show', onPress: () => setTab(otherTab) }}
               />
             )}
