@@ -18,8 +18,11 @@ import { registered } from './support/trackings.js';
 import { ok, warehouseFor } from './support/warehouse.js';
 
 // PostgreSQL outlives the server, so less of it is at stake.
-const KILLS = Number(process.env.KILLS ?? (POSTGRES_URL ? 5 : 20));
+const KILLS = Number(process.env.KILLS ?? (POSTGRES_URL ? 6 : 20));
 const PHONES = 4;
+
+// Waits for every one, so that a failure leaves nothing running behind it.
+const allOf = work => Promise.allSettled(work).then(() => Promise.all(work));
 
 // Sends each write as a phone does: again under the same key until it is answered.
 function phoneOf(line, accessToken) {
@@ -85,7 +88,7 @@ async function assertWhole(admin, { tracking, receipt, page, invoice }, file) {
   assert.deepEqual([paid, payments.length], [40, 1]);
 }
 
-test(`${KILLS} kills under load lose nothing and double nothing`, async t => {
+async function workThroughKills(t, kills, seed) {
   const warehouse = await warehouseFor(t, { inMemory: false, rateLimit: 0 });
   const { admin, settings, inbox } = warehouse;
   const agent = await warehouse.addAgent();
@@ -114,26 +117,29 @@ test(`${KILLS} kills under load lose nothing and double nothing`, async t => {
   async function keepKilling() {
     const moments = fc.tuple(fc.integer({ min: 3, max: 25 }), fc.nat(20));
     for (const [writes, ms] of fc.sample(moments, {
-      seed: 1,
-      numRuns: KILLS,
+      seed,
+      numRuns: kills,
       unbiased: true,
     })) {
       const due = line.answered + writes;
-      await until(() => line.answered >= due);
+      await until(() => line.answered >= due || !killing);
+      if (!killing) {
+        return;
+      }
       await sleep(ms);
       await line.server.stop('SIGKILL');
       line.server = await serve();
     }
-    killing = false;
   }
 
-  await Promise.all([
-    keepKilling(),
-    ...Array.from({ length: PHONES }, keepWorking),
-  ]);
+  // Whichever ends first, by a failure too, ends the others.
+  const loops = [keepKilling, ...Array(PHONES).fill(keepWorking)].map(loop =>
+    loop().finally(() => (killing = false)),
+  );
+  await allOf(loops);
   await line.server.stop('SIGKILL');
   t.diagnostic(`${line.answered} writes acknowledged, ${line.cut} cut off`);
-  assert.ok(line.cut >= KILLS);
+  assert.ok(line.cut >= kills);
 
   await warehouse.restart();
   const { db } = warehouse;
@@ -165,4 +171,11 @@ test(`${KILLS} kills under load lose nothing and double nothing`, async t => {
     const { rows } = await sql`pragma integrity_check`.execute(db);
     assert.deepEqual(rows, [{ integrityCheck: 'ok' }]);
   }
+}
+
+// In two warehouses side by side, since starting a server takes most of the time.
+test(`${KILLS} kills under load lose nothing and double nothing`, async t => {
+  await allOf(
+    [1, 2].map(seed => workThroughKills(t, Math.ceil(KILLS / 2), seed)),
+  );
 });
