@@ -1,8 +1,8 @@
-import { keepAgentDirectory } from './api/agents';
 import { cacheUploaded } from './api/attachments';
-import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache';
+import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache/disk';
 import { keepQueriesFresh } from './api/cache/freshness';
 import { watchConnection } from './api/http/health';
+import { keepLists } from './api/keptLists';
 import { eraseCacheFolder } from './store/cacheFolder';
 import { allDrafts, loadDrafts } from './store/drafts';
 import { keepLookupIndex } from './store/lookup/follow';
@@ -34,8 +34,8 @@ export function runInBackground() {
     onUserChange(user => user || eraseCaches()),
     keepQueriesFresh(),
     onAccepted(cacheUploaded),
-    whileSignedIn(user => user.role === 'admin' && keepAgentDirectory()),
-    keepLookupIndex(),
+    whileSignedIn(keepLists),
+    whileSignedIn(user => user.role === 'admin' && keepLookupIndex()),
     runQueue(),
   ];
   return () => stops.forEach(stop => stop());

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { UNKNOWN_AGENT } from '../../rules/schemas/agents';
-import { isOffline, useConnection } from '../store/connection';
 import { changed } from '../store/queue/effects';
 import { mentions } from '../utils/text';
 import { queryClient } from './cache';
@@ -51,12 +50,8 @@ const directory = {
 
 export const useAgentDirectory = () => useScreenQuery(directory);
 
-/** Fetches the directory before it is needed, and again whenever the server is back. */
-export function keepAgentDirectory() {
-  const prefetch = () => isOffline() || queryClient.prefetchQuery(directory);
-  prefetch();
-  return useConnection.subscribe(prefetch);
-}
+export const fetchDirectoryAhead = () =>
+  queryClient.prefetchQuery({ ...directory, staleTime: 0 });
 
 /** The agent with this id as a receipt or invoice names it, if the phone knows. */
 export const agentSummary = id =>
@@ -64,7 +59,11 @@ export const agentSummary = id =>
     agent => agent.id === id,
   );
 
-export const createAgent = details => post(paths.agents(), details);
+export async function createAgent(details) {
+  const agent = await post(paths.agents(), details);
+  fetchDirectoryAhead();
+  return agent;
+}
 
 export const resetAgentPassword = ({ id }) =>
   post(paths.agents(id, 'password'), {});

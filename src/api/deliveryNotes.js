@@ -3,17 +3,21 @@ import { paths } from './http/paths';
 import { useRecord } from './cache/queries';
 import { statusEffect } from './receipts';
 import { waitingMovement } from './receipts/waitingMovement';
-import { useWorkList } from './cache/workList';
+import { fetchWorkList, useWorkList } from './cache/workList';
 
 const NO_LISTS = { receiptIds: [], receipts: [], movements: [] };
 
-export const useDeliveryNotes = status =>
-  useWorkList({
-    type: 'deliveryNote',
-    path: paths.deliveryNotes,
-    status,
-    lastStatus: 'Delivered',
-  });
+const NOTES = {
+  type: 'deliveryNote',
+  path: paths.deliveryNotes,
+  lastStatus: 'Delivered',
+};
+
+export const UNDELIVERED = 'Draft,Signed';
+
+export const useDeliveryNotes = status => useWorkList(NOTES, status);
+
+export const fetchNotesAhead = () => fetchWorkList(NOTES, UNDELIVERED);
 
 export const useDeliveryNote = id =>
   useRecord({

@@ -5,17 +5,22 @@ import { paths } from './http/paths';
 import { useRecord } from './cache/queries';
 import { receiptName, statusEffect } from './receipts';
 import { waitingMovement } from './receipts/waitingMovement';
-import { useWorkList } from './cache/workList';
+import { fetchWorkList, useWorkList } from './cache/workList';
 
 const NO_LISTS = { receipts: [], movements: [] };
 
-export const useDispatches = status =>
-  useWorkList({
-    type: 'dispatch',
-    path: paths.dispatches,
-    status,
-    lastStatus: 'Dispatched',
-  });
+const DISPATCHES = {
+  type: 'dispatch',
+  path: paths.dispatches,
+  lastStatus: 'Dispatched',
+};
+
+export const AT_WAREHOUSE = 'Open,Closed';
+
+export const useDispatches = status => useWorkList(DISPATCHES, status);
+
+export const fetchDispatchesAhead = () =>
+  fetchWorkList(DISPATCHES, AT_WAREHOUSE);
 
 /** A queued correction takes a receipt out with no effect on its dispatch. */
 function withReceiptEffects(dispatch, effects) {

@@ -62,16 +62,24 @@ export async function setServerAddress(serverAddress) {
 // A renewal that comes late must not undo a sign-out.
 const inTurn = oneAtATime();
 
-async function keep({ user, accessToken, refreshToken }) {
-  await saveSecret(refreshToken);
-  await storage.setItem(USER_KEY, JSON.stringify(user));
-  useSession.setState({ user, accessToken });
-}
+const storeUser = user => storage.setItem(USER_KEY, JSON.stringify(user));
 
-export const beginSession = grant => inTurn(() => keep(grant));
+export const beginSession = ({ user, accessToken, refreshToken }) =>
+  inTurn(async () => {
+    await saveSecret(refreshToken);
+    await storeUser(user);
+    useSession.setState({ user, accessToken });
+  });
 
-export const renewSession = grant =>
-  inTurn(() => grant.user.id === currentUser()?.id && keep(grant));
+export const renewSession = ({ user, accessToken, refreshToken }) =>
+  inTurn(async () => {
+    if (user.id === currentUser()?.id) {
+      await saveSecret(refreshToken);
+      // A full phone must still be able to send its queue, which frees space.
+      await storeUser(user).catch(() => {});
+      useSession.setState({ user, accessToken });
+    }
+  });
 
 export const endSession = () =>
   inTurn(async () => {

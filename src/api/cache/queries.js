@@ -13,6 +13,15 @@ import { get } from '../http/client';
 /** Answers to typed text are not worth room on disk, or long in memory. */
 export const PASSING = { gcTime: 60_000, meta: { passing: true } };
 
+const EMAIL_CHECK_MS = 4000;
+
+/** An email leaves after its movement is saved, so its state is asked again. */
+function refetchInterval({ state: { data } }) {
+  const movements = data?.pages ? itemsOf(data) : data?.movements;
+  const awaited = movements?.some(({ email }) => email?.state === 'Queued');
+  return awaited ? EMAIL_CHECK_MS : false;
+}
+
 /** A screen fetches when it comes to the front, and not while it is behind. */
 export const useScreenQuery = options =>
   useQuery({ subscribed: useIsFocused(), ...options });
@@ -34,7 +43,7 @@ const cachedLists = type =>
     .filter(state => state.data)
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
 
-const itemsOf = ({ pages }) => pages.flatMap(page => page.items);
+export const itemsOf = ({ pages }) => pages.flatMap(page => page.items);
 
 function listedRecord(type, id) {
   for (const { data, dataUpdatedAt } of cachedLists(type)) {
@@ -55,7 +64,7 @@ export const recordQuery = (type, id, url) => ({
  * One record with the queue's effects on it. Until the server has answered, a
  * list's row or `known` stands in, and `empty` gives the lists that rows lack.
  */
-export function useRecord({ type, id, url, empty, known, refetchInterval }) {
+export function useRecord({ type, id, url, empty, known }) {
   const query = useScreenQuery({
     ...recordQuery(type, id, url),
     enabled: Boolean(id),
@@ -83,10 +92,13 @@ export function useRecord({ type, id, url, empty, known, refetchInterval }) {
   return gone && data ? { ...shown, error: null } : shown;
 }
 
-/** The same list without its search text, for searching it offline. */
-function unsearched(type, url, { q: _, ...params }) {
-  return queryClient.getQueryState([type, 'list', url, params]);
-}
+export const listQuery = (type, url, params = {}) => ({
+  queryKey: [type, 'list', url, params],
+  queryFn: ({ pageParam }) =>
+    get(url, { ...params, cursor: pageParam ?? undefined }),
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+});
 
 /**
  * A list, page by page, with the queue's effects on it. `belongs` is the
@@ -103,19 +115,16 @@ export function useList({
   summarise,
 }) {
   const { q, ...filters } = params;
-  const asked = q ? params : filters;
+  const unsearched = listQuery(type, url, filters);
   const query = useInfiniteQuery({
-    queryKey: [type, 'list', url, asked],
-    queryFn: ({ pageParam }) =>
-      get(url, { ...asked, cursor: pageParam ?? undefined }),
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    ...(q ? listQuery(type, url, params) : unsearched),
+    refetchInterval,
     subscribed: useIsFocused(),
     ...(q && { ...PASSING, placeholderData: keepPreviousData }),
   });
   const cached =
     q && !query.data && query.error?.unreachable
-      ? unsearched(type, url, params)
+      ? queryClient.getQueryState(unsearched.queryKey)
       : null;
   const { data: fetched, dataUpdatedAt } = cached ?? query;
   const effects = useEffectsSince(dataUpdatedAt, type);

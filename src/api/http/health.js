@@ -7,17 +7,25 @@ import { paths } from './paths';
 
 const CHECK_EVERY_MS = 5000;
 
-let lastCheck = null;
+let lastAsked = 0;
+let lastHeard = 0;
 
-export function checkConnection() {
-  const check = request({ url: paths.health(), open: true, evenOffline: true });
-  lastCheck = check;
-  return check.then(
-    // A slow answer from before the network went away is not news.
-    () => check === lastCheck && setOffline(false),
-    // The client has already put the app offline.
-    () => {},
+/** Checks overlap on a slow line. One that ends after a later one is not news. */
+export async function checkConnection() {
+  const turn = ++lastAsked;
+  const offline = await request({
+    url: paths.health(),
+    open: true,
+    evenOffline: true,
+    mayStall: true,
+  }).then(
+    () => false,
+    error => Boolean(error.unreachable),
   );
+  if (turn > lastHeard) {
+    lastHeard = turn;
+    setOffline(offline);
+  }
 }
 
 /** Keeps `offline` true to life until the returned function is called. */

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
 import { RECEIPT_COLUMNS } from '../../../rules/lookup/feedRows';
-import { readReceiptSearch } from '../../../rules/lookup/receiptSearch';
 import { readSerial } from '../../../rules/serials/readSerial';
 import { RECEIPT_TABS } from '../../../rules/statuses';
 import {
@@ -9,19 +8,17 @@ import {
   useOfflineAsOf,
   useReceiptsOrPhone,
 } from '../../store/lookup/hooks';
-import { receiptsIn, receiptWithTrackings } from '../../store/lookup/searches';
+import {
+  receiptsIn,
+  receiptTest,
+  receiptWithTrackings,
+} from '../../store/lookup/searches';
 import { phoneCatalogue } from '../../store/lookup/state';
 import { queryClient } from '../cache';
 import { paths } from '../http/paths';
 import { useList, useRecord } from '../cache/queries';
 
 const INDEXED_FIELDS = [...RECEIPT_COLUMNS, 'agent', 'trackings'];
-
-const EMAIL_CHECK_MS = 4000;
-
-/** An email leaves after its movement is saved, so its state is asked again. */
-const refetchInterval = ({ state }) =>
-  state.data?.movements[0]?.email?.state === 'Queued' && EMAIL_CHECK_MS;
 
 /** A list's row, or the index's, has no history, documents or instruction. */
 export const isWhole = receipt => receipt.instruction !== undefined;
@@ -30,7 +27,7 @@ export const isWhole = receipt => receipt.instruction !== undefined;
 export function useReceipt(id) {
   const known = useKnownReceipt(id);
   const url = paths.receipts(id);
-  const query = useRecord({ type: 'receipt', id, url, known, refetchInterval });
+  const query = useRecord({ type: 'receipt', id, url, known });
   const indexIsNewer = useOfflineAsOf() > query.dataUpdatedAt;
 
   const data = useMemo(() => {
@@ -53,20 +50,14 @@ const trackingsOf = ({ id }) =>
   )?.trackings ?? [];
 
 /** The server's search, as far as this phone knows each receipt's trackings. */
-function searchFor(q) {
-  const ways = readReceiptSearch(q);
-  const carries = (receipt, serial) =>
-    trackingsOf(receipt).some(box =>
-      readSerial(box.serial).key.includes(serial),
-    );
-  return receipt =>
-    ways.some(
-      ({ number, tempCode, serial }) =>
-        (!number || receipt.number?.includes(number)) &&
-        (!tempCode || receipt.tempCode === tempCode) &&
-        (!serial || carries(receipt, serial)),
-    );
-}
+const searchFor = q =>
+  receiptTest(
+    q,
+    serial => receipt =>
+      trackingsOf(receipt).some(box =>
+        readSerial(box.serial).key.includes(serial),
+      ),
+  );
 
 function countsOnPhone(catalogue, q) {
   const all = q

@@ -1,17 +1,19 @@
 import { AppState } from 'react-native';
+import { onFetched } from '../../api/cache';
 import { get } from '../../api/http/client';
 import { paths } from '../../api/http/paths';
 import { removeFolder } from '../../device/files';
 import { cacheFile } from '../cacheFolder';
 import { isOffline, useConnection } from '../connection';
 import { onAccepted } from '../queue/hooks';
-import { currentUser, onUserChange } from '../session';
 import { createCopy } from './copy';
 import { emptyIndex, useLookupIndex } from './state';
 
 const EVERY_MS = 30_000;
 /** A run of scans is followed by one request for changes. */
 const SETTLE_MS = 500;
+
+const INDEXED = ['receipt', 'tracking'];
 
 const announce = fields =>
   useLookupIndex.setState(({ revision }) => ({
@@ -84,7 +86,8 @@ function createFollower(signal) {
   return { load, catchUp };
 }
 
-function followChanges() {
+/** Keeps an admin's offline index up to date; the result stops and empties it. */
+export function keepLookupIndex() {
   const stopped = new AbortController();
   const { load, catchUp } = createFollower(stopped.signal);
   let timer;
@@ -119,24 +122,11 @@ function followChanges() {
     () => clearTimeout(timer),
     () => foreground.remove(),
     onAccepted(() => catchUpIn(SETTLE_MS)),
+    // What a screen has shown must also be found offline.
+    onFetched(type => INDEXED.includes(type) && catchUpIn(SETTLE_MS)),
     useConnection.subscribe(() => catchUpIn(0)),
     () => useLookupIndex.setState(emptyIndex()),
   ];
   catchUpIn(0);
   return () => stops.forEach(stop => stop());
-}
-
-/** Keeps the offline index for as long as an admin is signed in; the result stops it. */
-export function keepLookupIndex() {
-  let stop;
-  function follow(user) {
-    stop?.();
-    stop = user?.role === 'admin' ? followChanges() : null;
-  }
-  follow(currentUser());
-  const stopFollowing = onUserChange(follow);
-  return () => {
-    stopFollowing();
-    follow(null);
-  };
 }

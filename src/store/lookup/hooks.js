@@ -45,12 +45,16 @@ function useListOrPhone(list, search, { q, belongs, oldestFirst }) {
       [asOf, search, q, belongs, oldestFirst],
     ),
   );
-  return data ? { data, dataUpdatedAt: asOf, refetch: list.refetch } : list;
+  const isNewer = !q && !list.hasNextPage && list.dataUpdatedAt > asOf;
+  return data && !isNewer
+    ? { data, dataUpdatedAt: asOf, refetch: list.refetch }
+    : list;
 }
 
 /**
  * Online these give `list` as it is. Offline they give the phone's own records
- * that match `q` and the memoised `belongs`, fetched as a list before or not.
+ * that match `q` and the memoised `belongs`, fetched as a list before or not,
+ * unless the whole list was fetched after them.
  */
 export const useReceiptsOrPhone = (list, filters) =>
   useListOrPhone(list, receiptsIn, filters);

@@ -11,18 +11,22 @@ const holding = (catalogue, key) =>
     ? catalogue.index.trackingsContaining(foldLookalikes(key), MOST_FOUND)
     : [];
 
-function receiptTest(catalogue, q) {
+/** The test of a receipt search. `carrying(serial)` gives the test of its boxes. */
+export function receiptTest(q, carrying) {
   const ways = readReceiptSearch(q).map(({ number, tempCode, serial }) => {
-    const holders =
-      serial &&
-      new Set(holding(catalogue, serial).map(({ receiptId }) => receiptId));
+    const carries = serial && carrying(serial);
     return receipt =>
       (!number || receipt.number?.includes(number)) &&
       (!tempCode || receipt.tempCode === tempCode) &&
-      (!holders || holders.has(receipt.id));
+      (!carries || carries(receipt));
   });
   return receipt => ways.some(meets => meets(receipt));
 }
+
+const carryingIn = catalogue => serial => {
+  const ids = new Set(holding(catalogue, serial).map(box => box.receiptId));
+  return receipt => ids.has(receipt.id);
+};
 
 /** Records made on this phone have no place yet, and are the newest. */
 const newestFirst = (records, placeOf) =>
@@ -36,7 +40,7 @@ const described = (catalogue, type, records) =>
   records.slice(0, MOST_FOUND).map(({ id }) => catalogue.find(type, id));
 
 export function receiptsIn(catalogue, { q, belongs, oldestFirst }) {
-  const matches = q ? receiptTest(catalogue, q) : () => true;
+  const matches = q ? receiptTest(q, carryingIn(catalogue)) : () => true;
   const found = newestFirst(
     catalogue
       .all('receipt')

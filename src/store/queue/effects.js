@@ -1,11 +1,19 @@
 // An effect is what an action is expected to do to one record, as plain data.
 // Screens lay effects over the server's records, so queued work shows at once.
 
-const withoutLists = record =>
+// Android cannot read back a stored action over 2 MB, and a dispatch has an
+// effect on each of up to 1,000 receipts.
+const LONGEST_TEXT = 200;
+
+const clipped = value =>
+  typeof value === 'string' ? value.slice(0, LONGEST_TEXT) : value;
+
+/** Enough of a record for a list's row. */
+const inBrief = record =>
   Object.fromEntries(
-    Object.entries(record).filter(
-      ([field, value]) => field !== 'waiting' && !Array.isArray(value),
-    ),
+    Object.entries(record)
+      .filter(([field, value]) => field !== 'waiting' && !Array.isArray(value))
+      .map(([field, value]) => [field, clipped(value)]),
   );
 
 export const created = (type, record) => ({
@@ -21,7 +29,7 @@ export const created = (type, record) => ({
  */
 export const changed = (type, record, { set, add, remove }) => ({
   type,
-  before: withoutLists(record),
+  before: inBrief(record),
   set,
   add,
   remove,

@@ -1,11 +1,10 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useDeliveryNotes } from '../../../api/deliveryNotes';
+import { UNDELIVERED, useDeliveryNotes } from '../../../api/deliveryNotes';
 import { Button, List, Page, Tabs } from '../../../components';
 import NoteCard from './NoteCard';
 
-const UNDELIVERED = 'Draft,Signed';
 const TABS = [
   { value: UNDELIVERED, label: 'To deliver' },
   { value: 'Delivered', label: 'Delivered' },

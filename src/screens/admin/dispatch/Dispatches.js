@@ -1,12 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
-import { useDispatches } from '../../../api/dispatches';
+import { AT_WAREHOUSE, useDispatches } from '../../../api/dispatches';
 import { Button, List, Page, Tabs } from '../../../components';
 import DispatchCard from './DispatchCard';
 import ProcessingLink from './ProcessingLink';
 
-const AT_WAREHOUSE = 'Open,Closed';
 const TABS = [
   { value: AT_WAREHOUSE, label: 'To dispatch' },
   { value: 'Dispatched', label: 'Dispatched' },
