@@ -3,6 +3,7 @@ import { eraseCache, keepCacheOnDisk, restoreCache } from './api/cache/disk';
 import { keepQueriesFresh } from './api/cache/freshness';
 import { watchConnection } from './api/http/health';
 import { keepLists } from './api/keptLists';
+import { forgetShared } from './device/share';
 import { eraseCacheFolder } from './store/cacheFolder';
 import { allDrafts, loadDrafts } from './store/drafts';
 import { keepLookupIndex } from './store/lookup/follow';
@@ -24,7 +25,7 @@ export async function loadStored() {
 }
 
 const eraseCaches = () =>
-  Promise.allSettled([eraseCache(), eraseCacheFolder()]);
+  Promise.allSettled([eraseCache(), eraseCacheFolder(), forgetShared()]);
 
 /** Starts the work that goes on behind every screen; the result stops it. */
 export function runInBackground() {

@@ -16,7 +16,8 @@ const Refusal = record(
       },
       current: {
         type: 'object',
-        description: 'The record as it is now, on a 409',
+        description:
+          'On a 409, the record as it is now. For a box that cannot go on a receipt, its id',
       },
     },
   },

@@ -2,6 +2,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useActionsSince } from '../store/queue/hooks';
+import { noteName } from './deliveryNotes';
+import { dispatchName } from './dispatches';
 import { paths } from './http/paths';
 import { useList } from './cache/queries';
 import { receiptName } from './receipts';
@@ -10,8 +12,8 @@ import { receiptName } from './receipts';
 const SUBJECTS = {
   receipt: receipt => ({ receiptNumber: receiptName(receipt) }),
   tracking: ({ serial }) => ({ serial }),
-  dispatch: ({ number }) => ({ dispatchNumber: number ?? 'New dispatch' }),
-  deliveryNote: ({ number }) => ({ deliveryNoteNumber: number ?? 'New note' }),
+  dispatch: dispatch => ({ dispatchNumber: dispatchName(dispatch) }),
+  deliveryNote: note => ({ deliveryNoteNumber: noteName(note) }),
 };
 
 /** A tracking shows no history on the phone, so its effects carry no row. */
@@ -84,3 +86,8 @@ export function useMovements({ receiptId, firstDay, lastDay }) {
 
   return { ...log, data };
 }
+
+export const resendEmail = ({ id }) => ({
+  title: 'Resend an email',
+  requests: [{ url: paths.emailRequests(id, 'resend') }],
+});

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
 import { Platform } from 'react-native';
+import { oneAtATime } from '../utils/oneAtATime';
 import { FILE_MISSING, NOT_STORED } from './common/sentences';
 import { pathOfUri, removePath, uriOfPath, writeFailure } from './native/disk';
 
@@ -8,14 +9,8 @@ import { pathOfUri, removePath, uriOfPath, writeFailure } from './native/disk';
 const pathOf = name => `${fs.DocumentDirectoryPath}/files/${name}`;
 const stagingPath = () => `${fs.DocumentDirectoryPath}/files.part`;
 
-let lastTurn = Promise.resolve();
-
 /** A change takes several native calls, so calls take turns and none sees another half done. */
-function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+const inTurn = oneAtATime();
 
 function store(name, prepareSource) {
   const path = pathOf(name);

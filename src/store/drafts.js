@@ -36,6 +36,10 @@ export function writeDraft(name, value) {
   return storage.setItem(keyOf(name), JSON.stringify(value));
 }
 
+/** The stored entries that empty a draft, to go along with another write. */
+export const draftErasure = name =>
+  readDraft(name) ? [[keyOf(name), 'null']] : [];
+
 export async function clearDraft(name) {
   if (drafts.delete(keyOf(name))) {
     announce();

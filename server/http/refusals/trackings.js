@@ -1,5 +1,5 @@
 import { TOO_MANY_TRACKINGS } from '../../../rules/schemas/receipts.js';
-import { fieldRefusal } from './refusal.js';
+import { fieldRefusal, Refusal } from './refusal.js';
 
 export const twoBoxes = () =>
   fieldRefusal(
@@ -15,20 +15,29 @@ export const carrierTaken = carrier =>
     `This number is already registered for ${carrier}.`,
   );
 
-export const onAnotherReceipt = (field, { serial, receiptNumber }) =>
-  fieldRefusal(
+// It names the box, so that a phone can send its receipt again without it.
+const boxRefusal = (code, field, id, message) =>
+  new Refusal(422, code, message, {
+    fields: { [field]: message },
+    current: { id },
+  });
+
+export const onAnotherReceipt = (field, { id, serial, receiptNumber }) =>
+  boxRefusal(
     'on_another_receipt',
     field,
+    id,
     `${serial} is already on ${receiptNumber}. Take it off that receipt first.`,
   );
 
 export const receiptFull = field =>
   fieldRefusal('receipt_full', field, TOO_MANY_TRACKINGS);
 
-export const unknownTracking = field =>
-  fieldRefusal(
+export const unknownTracking = (field, id) =>
+  boxRefusal(
     'unknown_tracking',
     field,
+    id,
     'One of these trackings is no longer registered. Scan the box again.',
   );
 

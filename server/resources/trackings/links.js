@@ -36,8 +36,9 @@ export async function linkTrackings(
     'receipt',
   );
   const rows = await lockedRows(trx, user, ids);
-  if (rows.length < new Set(ids).size) {
-    throw unknownTracking(field);
+  const unknown = ids.find(id => !rows.some(row => row.id === id));
+  if (unknown) {
+    throw unknownTracking(field, unknown);
   }
   const joining = rows.filter(row => row.receiptId !== receiptId);
   for await (const row of paced(joining)) {

@@ -12,6 +12,12 @@ export class ApiError extends Error {
 export const noConnection = () =>
   new ApiError({ message: 'No connection', unreachable: true });
 
+/** Why something that cannot wait in the queue has failed. */
+export const reasonFor = ({ unreachable, message }) =>
+  unreachable
+    ? 'No connection. This needs the server, so try again when the phone is back online.'
+    : message;
+
 export const signedOut = () =>
   new ApiError({ message: 'Sign in again to go on.', status: 401 });
 

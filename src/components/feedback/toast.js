@@ -10,4 +10,5 @@ export const toast = {
   good: show('good', 3000),
   info: show('brand', 4000),
   bad: show('bad', 6000),
+  hide: () => Toast.hide(),
 };

@@ -16,7 +16,6 @@ export default function PickerField({
   valueLabel,
   placeholder = 'Choose',
   onChange,
-  onPick,
   ...sheet
 }) {
   const [open, setOpen] = useState(false);
@@ -28,11 +27,10 @@ export default function PickerField({
   );
   const shown = chosen?.label ?? (value ? valueLabel : undefined);
 
-  function pick(item, option) {
+  function pick(_, option) {
     setPicked(option);
     setOpen(false);
     onChange(option.value);
-    onPick?.(item);
   }
 
   return (

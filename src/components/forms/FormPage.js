@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import Button from '../controls/Button';
-import ButtonRow from '../controls/ButtonRow';
 import { confirm } from '../feedback/confirm';
 import Notice from '../feedback/Notice';
 import Page from '../page/Page';
@@ -21,7 +20,6 @@ export default function FormPage({
   onSubmit,
   submitLabel = 'Save',
   submitDisabled,
-  secondary,
   summary,
   keepsDraft,
   onStartOver,
@@ -69,15 +67,12 @@ export default function FormPage({
           <>
             <FormError />
             {summary}
-            <ButtonRow>
-              {secondary}
-              <Button
-                label={submitLabel}
-                busy={isSubmitting}
-                disabled={submitDisabled}
-                onPress={submit}
-              />
-            </ButtonRow>
+            <Button
+              label={submitLabel}
+              busy={isSubmitting}
+              disabled={submitDisabled}
+              onPress={submit}
+            />
           </>
         }
       />

@@ -16,7 +16,6 @@ export default function Page({
   notice,
   footer,
   scroll = true,
-  scrollEnabled,
   children,
 }) {
   const navigation = useNavigation();
@@ -53,23 +52,12 @@ export default function Page({
         right={
           <>
             <WaitingChip />
-            {[action]
-              .flat()
-              .filter(Boolean)
-              .map(button => (
-                <IconButton key={button.label} tone="inverse" {...button} />
-              ))}
+            {action && <IconButton tone="inverse" {...action} />}
           </>
         }
       />
       <StaleBanner query={query} />
-      {scroll ? (
-        <Scroller query={query} scrollEnabled={scrollEnabled}>
-          {body}
-        </Scroller>
-      ) : (
-        body
-      )}
+      {scroll ? <Scroller query={query}>{body}</Scroller> : body}
     </Frame>
   );
 }

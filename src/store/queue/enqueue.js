@@ -2,6 +2,7 @@ import { TIMEOUT_MS } from '../../api/http/client';
 import { ApiError } from '../../api/http/errors';
 import { newId } from '../../device/ids';
 import { isOffline, useConnection } from '../connection';
+import { clearDraft, draftErasure } from '../drafts';
 import { currentUser } from '../session';
 import { withServerIds } from './aliases';
 import { actionsBy, heldIds } from './order';
@@ -33,16 +34,19 @@ function stamp({ id = newId(), requests, effects = [], needs = [], ...rest }) {
 /**
  * Puts writes on disk, to be sent in order, and gives them as a batch. A write
  * is `{ title, requests, effects }`; docs/architecture.md lists its options.
+ * The `draft` that they came from goes in the same step, or a kill could leave
+ * it to be saved twice.
  */
-export async function enqueue(writes) {
+export async function enqueue(writes, draft) {
   const batch = writes.map(stamp);
   try {
-    await appendActions(batch);
+    await appendActions(batch, draftErasure(draft));
   } catch {
     throw new Error(
       'This phone could not store the change. Free some space and try again.',
     );
   }
+  await clearDraft(draft).catch(() => {});
   return batch;
 }
 

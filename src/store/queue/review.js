@@ -38,6 +38,40 @@ export const reapply = ({ id, requests, refusal }) =>
     serverErrors: undefined,
   });
 
+const BOX_LISTS = ['trackingIds', 'addTrackingIds'];
+
+/** Whether a receipt was refused for one of its boxes, which the refusal names. */
+export const isRefusedForBox = ({ requests: [{ data }], refusal }) =>
+  BOX_LISTS.some(list => data?.[list]?.includes(refusal.current?.id));
+
+/** Sends such a receipt again, and leaves that box where the server has it. */
+export function sendWithoutBox({ id, requests: [call], refusal, ...action }) {
+  const others = items =>
+    items.filter(item => (item.id ?? item) !== refusal.current.id);
+  const without = (record, lists) =>
+    record && {
+      ...record,
+      ...Object.fromEntries(
+        lists
+          .filter(list => record[list])
+          .map(list => [list, others(record[list])]),
+      ),
+    };
+
+  return changeAction(id, {
+    requests: [{ ...call, key: newId(), data: without(call.data, BOX_LISTS) }],
+    records: others(action.records),
+    effects: action.effects
+      .filter(({ before }) => before.id !== refusal.current.id)
+      .map(({ set, add, ...effect }) => ({
+        ...effect,
+        set: without(set, ['trackings']),
+        add: without(add, ['trackings']),
+      })),
+    refusal: undefined,
+  });
+}
+
 /** Drops actions with their signatures and photos. Ask the user first. */
 export async function discard(actions) {
   await removeActions(actions);

@@ -26,13 +26,14 @@ export async function loadQueue() {
 
 const inTurn = oneAtATime();
 
-const write = actions =>
-  storage.multiSet(
-    actions.map(action => [keyOf(action), JSON.stringify(action)]),
-  );
+const write = (actions, alsoStore = []) =>
+  storage.multiSet([
+    ...actions.map(action => [keyOf(action), JSON.stringify(action)]),
+    ...alsoStore,
+  ]);
 
 /** Puts actions at the end, on disk first. One that is queued already stays put. */
-export const appendActions = actions =>
+export const appendActions = (actions, alsoStore) =>
   inTurn(async () => {
     const queued = queuedActions();
     const next = (queued[queued.length - 1]?.place ?? 0) + 1;
@@ -40,7 +41,7 @@ export const appendActions = actions =>
       .filter(action => !queued.some(({ id }) => id === action.id))
       .map((action, index) => ({ ...action, place: next + index }));
     if (added.length) {
-      await write(added);
+      await write(added, alsoStore);
       useQueue.setState({ actions: [...queuedActions(), ...added] });
     }
   });

@@ -11,7 +11,7 @@ export default function EditDispatchForm({ title, dispatch }) {
     schema: dispatchEditSchema,
     defaults: dispatchAsTyped(dispatch),
     draft: `dispatch-${dispatch.id}`,
-    save: (changes, write) =>
+    save: (_, write, changes) =>
       write([editDispatch(dispatch, changes)], 'Dispatch saved'),
     onSaved: () => navigation.goBack(),
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { editSchemaFor } from '../../../../rules/schemas/invoices';
 import { editInvoice } from '../../../api/invoices';
 import { FormPage } from '../../../components';
@@ -10,25 +9,12 @@ import LiveTotal from './LiveTotal';
 
 export default function EditInvoiceForm({ title, invoice }) {
   const navigation = useNavigation();
-  const [opened] = useState(() => invoiceAsTyped(invoice));
-
-  // Only these are sent, so that a colleague's edit of the others stands.
-  function changesIn(values) {
-    const typed = invoiceAsTyped(values);
-    return Object.fromEntries(
-      Object.entries(values).filter(
-        ([name]) =>
-          JSON.stringify(typed[name]) !== JSON.stringify(opened[name]),
-      ),
-    );
-  }
-
   const saving = useSavingForm({
     schema: editSchemaFor(invoice),
-    defaults: opened,
+    defaults: invoiceAsTyped(invoice),
     draft: `edit-invoice-${invoice.id}`,
-    save: (values, write) =>
-      write([editInvoice(invoice, changesIn(values))], 'Invoice saved'),
+    save: (_, write, changes) =>
+      write([editInvoice(invoice, changes)], 'Invoice saved'),
     onSaved: () => navigation.goBack(),
   });
 

@@ -27,7 +27,6 @@ export default function ReverseButton({ invoice, payment }) {
     }
   }
 
-  // Hidden from within, since the write's verdict comes to this component.
   return isReversed(payment, invoice.payments) ? null : (
     <View style={styles.tucked}>
       <Button

@@ -30,7 +30,6 @@ export default function VoidButton({ invoice }) {
     }
   }
 
-  // Hidden from within, since the write's verdict comes to this component.
   return invoice.status === 'Void' ? null : (
     <Button
       kind="text"

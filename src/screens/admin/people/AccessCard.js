@@ -2,12 +2,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { Card, confirm, Row, Rows, toast } from '../../../components';
+import { Card, confirm, Row, Rows } from '../../../components';
+import { useTask } from '../../shared/saving/useTask';
 import { useWrite } from '../../shared/saving/useWrite';
 import PasswordDialog from './PasswordDialog';
 
 export default function AccessCard({ person, edit, resetPassword }) {
   const { write } = useWrite();
+  const { run } = useTask();
   const [reset, setReset] = useState(null);
 
   async function makePassword() {
@@ -17,7 +19,7 @@ export default function AccessCard({ person, edit, resetPassword }) {
       confirmLabel: 'Make password',
     });
     if (sure) {
-      resetPassword(person).then(setReset, error => toast.bad(error.message));
+      await run(async () => setReset(await resetPassword(person)));
     }
   }
 

@@ -17,7 +17,7 @@ export default function EditPersonPage({
     schema,
     defaults,
     draft: `person/${person.id}`,
-    save: (values, write) => write([edit(person, values)], 'Saved'),
+    save: (_, write, changes) => write([edit(person, changes)], 'Saved'),
     onSaved: () => navigation.goBack(),
   });
 

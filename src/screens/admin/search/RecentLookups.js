@@ -1,6 +1,5 @@
 import History from 'lucide-react-native/icons/history';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { useReducer } from 'react';
 import { inWords } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
 import {
@@ -14,7 +13,7 @@ import {
 import { usePhoneChanges } from '../../../store/lookup/hooks';
 import { phoneCatalogue } from '../../../store/lookup/state';
 import { serverId } from '../../../store/queue/aliases';
-import { keepLookups, recentLookups } from './recent';
+import { keepLookups, useRecentLookups } from './recent';
 
 const asItIsNow = ({ type, record }) => ({
   type,
@@ -22,14 +21,8 @@ const asItIsNow = ({ type, record }) => ({
 });
 
 export default function RecentLookups({ onOpen }) {
-  const [, redraw] = useReducer(count => count + 1, 0);
   usePhoneChanges();
-  const lookups = recentLookups().map(asItIsNow);
-
-  function forget() {
-    keepLookups([]);
-    redraw();
-  }
+  const lookups = useRecentLookups().map(asItIsNow);
 
   if (!lookups.length) {
     return (
@@ -57,7 +50,11 @@ export default function RecentLookups({ onOpen }) {
           ))}
         </Rows>
       </Card>
-      <Button kind="text" label="Clear recent" onPress={forget} />
+      <Button
+        kind="text"
+        label="Clear recent"
+        onPress={() => keepLookups([])}
+      />
     </>
   );
 }

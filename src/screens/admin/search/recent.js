@@ -1,9 +1,9 @@
-import { readDraft, writeDraft } from '../../../store/drafts';
+import { readDraft, useDraft, writeDraft } from '../../../store/drafts';
 
 const DRAFT = 'recent lookups';
 const MOST_KEPT = 10;
 
-export const recentLookups = () => readDraft(DRAFT) ?? [];
+export const useRecentLookups = () => useDraft(DRAFT) ?? [];
 
 export const keepLookups = lookups =>
   writeDraft(DRAFT, lookups.slice(0, MOST_KEPT)).catch(() => {});
@@ -11,5 +11,5 @@ export const keepLookups = lookups =>
 export const rememberLookup = (type, { id, serial, number, tempCode }) =>
   keepLookups([
     { type, record: { id, serial, number, tempCode } },
-    ...recentLookups().filter(({ record }) => record.id !== id),
+    ...(readDraft(DRAFT) ?? []).filter(({ record }) => record.id !== id),
   ]);

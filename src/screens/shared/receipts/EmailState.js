@@ -1,4 +1,4 @@
-import { resendEmail } from '../../../api/emailRequests';
+import { resendEmail } from '../../../api/movements';
 import { Notice, Text } from '../../../components';
 import { useWrite } from '../saving/useWrite';
 

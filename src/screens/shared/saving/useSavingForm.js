@@ -1,15 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { reasonFor } from '../../../api/http/errors';
 import { clearDraft, readDraft, writeDraft } from '../../../store/drafts';
 import { enqueue } from '../../../store/queue/enqueue';
+import { currentUser } from '../../../store/session';
 import { useClosingSignal } from './closing';
 import { awaitBatch } from './useWrite';
 
-const NEEDS_SERVER =
-  'No connection. This needs the server, so try again when the phone is back online.';
-
-/** Only what the user changed, so an old draft cannot undo a colleague's edit. */
+/** Only what the user changed, so that a form or its draft cannot undo a colleague's edit. */
 const changesIn = (values, defaults) =>
   Object.entries(values).filter(
     ([name, value]) =>
@@ -17,24 +16,27 @@ const changesIn = (values, defaults) =>
       JSON.stringify(value ?? '') !== JSON.stringify(defaults[name] ?? ''),
   );
 
-function showRefusal(form, { message, fields = {}, unreachable }) {
-  const own = Object.entries(fields).filter(
+function showRefusal(form, refusal) {
+  const own = Object.entries(refusal.fields ?? {}).filter(
     ([name]) => form.getValues(name) !== undefined,
   );
   own.forEach(([name, sentence], index) =>
     form.setError(name, { message: sentence }, { shouldFocus: index === 0 }),
   );
   if (!own.length) {
-    form.setError('root', { message: unreachable ? NEEDS_SERVER : message });
+    form.setError('root', { message: reasonFor(refusal) });
   }
 }
 
 /**
- * Gives FormPage its props. `save(values, write)` stores the form, usually by
- * `write(writes, done)`, and its result goes to `onSaved`. A refusal is shown
- * at its field. With a `draft` name, what was typed outlives the app.
+ * Gives FormPage its props. `save(values, write, changed)` stores the form,
+ * usually by `write(writes, done)`, and its result goes to `onSaved`; `changed`
+ * has only the values that the user touched. A refusal is shown at its field.
+ * With a `draft` name, what was typed outlives the app.
  */
-export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
+export function useSavingForm({ schema, draft, save, onSaved, ...start }) {
+  const [defaults] = useState(start.defaults);
+  const [owner] = useState(() => currentUser()?.id);
   const [restored, setRestored] = useState(() => draft && readDraft(draft));
   const form = useForm({
     resolver: yupResolver(schema),
@@ -42,6 +44,9 @@ export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
   });
   const signal = useClosingSignal();
   const saving = useRef(false);
+
+  // An answer can come after a sign-out, when the drafts are someone else's.
+  const ownsDraft = () => Boolean(draft) && owner === currentUser()?.id;
 
   function keepDraft() {
     const changes = changesIn(form.getValues(), defaults);
@@ -51,7 +56,9 @@ export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
     // On a full phone the form still holds it all, and saving says what is wrong.
     keeping.catch(() => {});
   }
-  const onTyped = useEffectEvent(() => draft && !saving.current && keepDraft());
+  const onTyped = useEffectEvent(
+    () => ownsDraft() && !saving.current && keepDraft(),
+  );
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: onTyped }),
     [form],
@@ -60,15 +67,13 @@ export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
   function startOver() {
     form.reset(defaults);
     setRestored(undefined);
-    clearDraft(draft);
+    if (ownsDraft()) {
+      clearDraft(draft);
+    }
   }
 
-  async function write(writes, done) {
-    const batch = await enqueue(writes);
-    // The queue has it now; a draft left by a kill would be saved twice.
-    await clearDraft(draft);
-    return awaitBatch(batch, done, signal);
-  }
+  const write = async (writes, done) =>
+    awaitBatch(await enqueue(writes, draft), done, signal);
 
   async function onSubmit(values) {
     if (saving.current) {
@@ -76,14 +81,20 @@ export function useSavingForm({ schema, defaults, draft, save, onSaved }) {
     }
     saving.current = true;
     try {
-      const result = await save(values, write);
+      const changed = Object.fromEntries(
+        changesIn(form.getValues(), defaults).map(([name]) => [
+          name,
+          values[name],
+        ]),
+      );
+      const result = await save(values, write, changed);
       startOver();
       if (!signal.aborted) {
         await onSaved?.(result, values);
       }
     } catch (refusal) {
       showRefusal(form, refusal);
-      if (draft) {
+      if (ownsDraft()) {
         keepDraft();
       }
     } finally {

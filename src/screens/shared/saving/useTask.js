@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { reasonFor } from '../../../api/http/errors';
 import { toast } from '../../../components';
 
 /**
@@ -18,7 +19,7 @@ export function useTask() {
     try {
       return await task();
     } catch (failure) {
-      toast.bad(failure.message);
+      toast.bad(reasonFor(failure));
       return null;
     } finally {
       underWay.current = false;

@@ -7,7 +7,12 @@ import {
   Facts,
   StatusDot,
 } from '../../../components';
-import { discard, reapply } from '../../../store/queue/review';
+import {
+  discard,
+  isRefusedForBox,
+  reapply,
+  sendWithoutBox,
+} from '../../../store/queue/review';
 import { joined, moment, plural } from '../../../utils/format';
 
 /** The pictures that exist only with this action, in words. */
@@ -43,6 +48,7 @@ function lastChange(record) {
 export default function ParkedAction({ action, queue }) {
   const { message, current } = action.refusal;
   const { photos, words } = picturesOf(action, queue);
+  const forBox = isRefusedForBox(action);
 
   async function askToDiscard() {
     const loss = words && ` This also deletes ${words}, for good.`;
@@ -79,9 +85,19 @@ export default function ParkedAction({ action, queue }) {
           },
         ]}
       />
+      {forBox && (
+        <Button
+          label="Send without that box"
+          onPress={() => sendWithoutBox(action)}
+        />
+      )}
       <ButtonRow>
         <Button kind="outline" label="Discard" onPress={askToDiscard} />
-        <Button label="Reapply" onPress={() => reapply(action)} />
+        <Button
+          kind={forBox ? 'outline' : 'primary'}
+          label="Reapply"
+          onPress={() => reapply(action)}
+        />
       </ButtonRow>
     </Card>
   );
