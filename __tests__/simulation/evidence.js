@@ -39,12 +39,13 @@ export async function gatherEvidence(admin, invoice) {
     record => record.id,
   );
   const withSerial = groupBy(trackings, tracking => tracking.serial);
+  // By time too: a receipt can be corrected out of a dispatch and packed again.
   const packed = groupBy(
     movements.filter(movement => movement.type === 'Packed'),
-    movement => `${movement.dispatchId} ${movement.receiptId}`,
+    ({ dispatchId, receiptId, at }) => `${dispatchId} ${receiptId} ${at}`,
   );
 
-  return function tracesOf({ requests }) {
+  return function tracesOf({ requests, at }) {
     const { url, data } = requests[requests.length - 1];
     const [, resource, id, verb] = url.split('/');
     const dispatchWhen = test =>
@@ -53,7 +54,7 @@ export async function gatherEvidence(admin, invoice) {
       return withSerial(data.serial);
     }
     const traces = {
-      receipts: () => packed(`${id} ${data.receiptId}`),
+      receipts: () => packed(`${id} ${data.receiptId} ${at}`),
       close: () => dispatchWhen(status => status !== 'Open'),
       dispatch: () => dispatchWhen(status => status === 'Dispatched'),
     };

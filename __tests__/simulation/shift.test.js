@@ -146,6 +146,8 @@ test(
     jest.spyOn(Math, 'random').mockImplementation(chanceFrom(SEED).fraction);
     const warehouse = await openWarehouse(chance);
     jest.useFakeTimers({
+      // In the past, since the server does not take a phone's time from the future.
+      now: new Date('2026-01-05'),
       doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
     });
     const { saved, seen } = await workShift(warehouse, chance);
