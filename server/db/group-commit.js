@@ -29,11 +29,14 @@ async function attempt(trx, { work, resolve, reject }) {
 }
 
 async function commitSome(db, waiting) {
-  const group = [waiting.shift()];
+  const first = waiting.shift();
+  const group = [first];
   const turnEnds = performance.now() + TURN_MS;
   try {
     const answers = await db.transaction().execute(async trx => {
-      const outcomes = [await attempt(trx, group[0])];
+      // With nothing before it to keep, the first is spared a savepoint's cost.
+      const result = await first.work(trx);
+      const outcomes = [() => first.resolve(result)];
       while (waiting.length > 0 && performance.now() < turnEnds) {
         group.push(waiting.shift());
         outcomes.push(await attempt(trx, group.at(-1)));

@@ -50,8 +50,6 @@ export function sqliteDialect(file) {
   // Not stored in the file: a reopened WAL database falls back to NORMAL.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  // Savepoints would otherwise spill into a temporary file.
-  database.pragma('temp_store = MEMORY');
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),
     createAdapter: () => new Adapter(database),

@@ -55,6 +55,8 @@ const SQLITE = {
     return [
       `create virtual table ${index} using fts5 (${columns}, content = ${table}, content_rowid = seq,
         tokenize = 'trigram case_sensitive 1', detail = none, columnsize = 0)`,
+      // Now and then a write merges a set number of pages. With small ones, that is a short hold.
+      `insert into ${index} (${index}, rank) values ('pgsz', 500)`,
       `create trigger ${index}_insert after insert on ${table} begin ${add} end`,
       `create trigger ${index}_delete after delete on ${table} begin ${remove} end`,
       `create trigger ${index}_update after update of ${columns} on ${table} begin ${remove} ${add} end`,

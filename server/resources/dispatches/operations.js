@@ -76,7 +76,7 @@ export async function sendDispatch(trx, user, input) {
     'receipts',
     trx.selectFrom('receipts').select('id').where('dispatchId', '=', input.id),
   );
-  const receipts = await receiptsIn(trx, user, dispatch.id);
+  const receipts = await receiptsIn(trx, dispatch);
   if (!receipts.length) {
     throw dispatchEmpty(dispatch);
   }

@@ -1,7 +1,7 @@
 import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
 import { historyOf } from '../movements/view.js';
-import { presentReceipt, selectReceipts } from '../receipts/view.js';
+import { precompiledReceipts, presentReceipt } from '../receipts/view.js';
 import { lockRows } from '../../db/locks.js';
 
 const selectDispatches = db =>
@@ -51,15 +51,15 @@ export async function lockDispatch(trx, id) {
   return findDispatch(trx, id);
 }
 
-export const receiptsIn = (db, user, dispatchId) =>
-  selectReceipts(db, user)
-    .where('receipts.dispatchId', '=', dispatchId)
-    .orderBy('receipts.seq', 'desc')
-    .execute();
+export const receiptsIn = precompiledReceipts((receipts, slot) =>
+  receipts
+    .where('receipts.dispatchId', '=', slot('id'))
+    .orderBy('receipts.seq', 'desc'),
+);
 
 export async function getDispatch(db, user, { id }) {
   const dispatch = await findDispatch(db, id);
-  const receipts = await receiptsIn(db, user, id);
+  const receipts = await receiptsIn(db, dispatch);
   return {
     ...dispatch,
     receipts: receipts.map(row => presentReceipt(user, row)),

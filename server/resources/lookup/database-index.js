@@ -4,7 +4,11 @@ import { listed } from '../../db/lists.js';
 import { precompiled } from '../../db/precompiled.js';
 import { newestContaining, trigramQuery } from '../../db/trigrams.js';
 import { receiptIdsShowing } from '../attachments/codes.js';
-import { presentReceipt, selectReceipts } from '../receipts/view.js';
+import {
+  precompiledReceipts,
+  presentReceipt,
+  selectReceipts,
+} from '../receipts/view.js';
 import {
   presentTracking,
   trackingRowsWithKey,
@@ -17,12 +21,7 @@ const LAST = '~';
 // The newest are picked from this many, should thousands of numbers end alike.
 const MOST_ENDING_ALIKE = 2000;
 
-const receiptsWhere = narrow =>
-  precompiled((db, slot) =>
-    narrow(selectReceipts(db, { role: 'admin' }), slot),
-  );
-
-const selectNumbered = receiptsWhere((query, slot) =>
+const selectNumbered = precompiledReceipts((query, slot) =>
   query
     .where(eb =>
       eb('receipts.number', '=', slot('number')).or(
@@ -34,7 +33,7 @@ const selectNumbered = receiptsWhere((query, slot) =>
     .orderBy('receipts.createdAt', 'desc'),
 );
 
-const selectStarting = receiptsWhere((query, slot) =>
+const selectStarting = precompiledReceipts((query, slot) =>
   query
     .where('receipts.number', '>=', slot('start'))
     .where('receipts.number', '<', slot('end'))

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   isNextStep,
   needsSignature,
@@ -34,12 +35,18 @@ const updateIfUnchanged = precompiled((db, slot) =>
     .returning('id'),
 );
 
-const turnInstructions = precompiled((db, slot) =>
-  db
-    .updateTable('instructions')
-    .set({ state: slot('to') })
-    .where(eb => eb.and({ receiptId: slot('receiptId'), state: slot('from') })),
-);
+// As a parameter, `from` would have SQLite plan the statement anew at each run.
+const turning = (from, state) =>
+  precompiled((db, slot) =>
+    db
+      .updateTable('instructions')
+      .set({ state })
+      .where('receiptId', '=', slot('id'))
+      .where('state', '=', sql.lit(from)),
+  );
+const applyInstruction = turning('Open', 'Applied');
+const cancelInstruction = turning('Open', 'Cancelled');
+const reopenInstruction = turning('Applied', 'Open');
 
 export const conflictOver = async (trx, user, receipt) =>
   statusChanged(await getReceipt(trx, user, receipt));
@@ -125,11 +132,8 @@ function dispatchAfter(receipt, { status, correction, dispatchId }) {
 }
 
 async function followWithInstruction(trx, receipt, { status, agentId }) {
-  const turn = (from, to) =>
-    turnInstructions(trx, { receiptId: receipt.id, from, to });
-
   if (hasLeft(receipt.status) && !hasLeft(status)) {
-    await turn('Applied', 'Open');
+    await reopenInstruction(trx, receipt);
     // What an earlier owner asked for does not come back to life.
     await trx
       .updateTable('instructions')
@@ -139,8 +143,8 @@ async function followWithInstruction(trx, receipt, { status, agentId }) {
       .execute();
   }
   if (agentId || status === 'Registered' || status === 'Received') {
-    await turn('Open', 'Cancelled');
+    await cancelInstruction(trx, receipt);
   } else if (hasLeft(status)) {
-    await turn('Open', 'Applied');
+    await applyInstruction(trx, receipt);
   }
 }

@@ -1,9 +1,16 @@
+import { precompiled } from '../../db/precompiled.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
 import { agentOf, withAgent } from '../agents/summary.js';
 
 export const selectReceipts = (db, user) =>
   selectVisible(db, user, 'receipts').$call(withAgent('receipts'));
+
+// `(db, values) => rows` among every agent's receipts, so for staff only.
+export const precompiledReceipts = narrow =>
+  precompiled((db, slot) =>
+    narrow(selectReceipts(db, { role: 'admin' }), slot),
+  );
 
 export const findReceipt = (db, user, id) =>
   selectReceipts(db, user)
