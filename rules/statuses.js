@@ -18,6 +18,10 @@ export const RECEIPT_TABS = {
   shipped: RECEIPT_STATUSES.slice(RECEIPT_STATUSES.indexOf('Shipped')),
 };
 
+/** A receipt keeps its last shelf on record, but once shipped it is not there. */
+export const shelfOf = ({ status, location }) =>
+  RECEIPT_TABS.shipped.includes(status) ? null : location;
+
 export const AWAITING_PICK = ['InstructionGiven', 'Missing'];
 
 export const isNextStep = (from, to) => NEXT_STATUSES[from].includes(to);

@@ -174,14 +174,12 @@ test('offline, a box goes from its scan to its delivery under a temporary code',
   await openApp();
   await see('B-12');
 
-  await press('Dispatch');
+  await press('Pack');
   await press('New dispatch');
   await press('Pallet', 'radio');
   await fill({ Destination: 'Lima' });
   await press('Create dispatch');
-  await press('Choose');
-  await press(new RegExp(code), 'checkbox');
-  await press('Done');
+  await press(/To Lima/);
   await press('Close dispatch');
   await press('Dispatch');
   await press('Dispatch now');

@@ -12,6 +12,7 @@ import DispatchDetail from '../screens/admin/dispatch/DispatchDetail';
 import Dispatches from '../screens/admin/dispatch/Dispatches';
 import EditDispatch from '../screens/admin/dispatch/EditDispatch';
 import NewDispatch from '../screens/admin/dispatch/NewDispatch';
+import PackReceipt from '../screens/admin/dispatch/PackReceipt';
 import ReopenDispatch from '../screens/admin/dispatch/ReopenDispatch';
 import DeliverCargo from '../screens/admin/handover/DeliverCargo';
 import EditInvoice from '../screens/admin/invoices/EditInvoice';
@@ -69,6 +70,7 @@ export const screens = {
   NewDispatch,
   NewInvoice,
   NewStaffMember,
+  PackReceipt,
   Processing,
   ReassignReceipt,
   Receipts,

@@ -1,5 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, space, tones, touch } from '../../theme';
 import Text from '../text/Text';
@@ -32,7 +33,8 @@ export default function Row({
           right
         )}
       </View>
-      {selected && <Check size={20} color={colors.navy} />}
+      {selected && <CircleCheck size={22} color={colors.navy} />}
+      {selected === false && <Circle size={22} color={colors.border} />}
       {chevron && <ChevronRight size={18} color={colors.border} />}
     </>
   );

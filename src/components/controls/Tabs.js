@@ -3,6 +3,7 @@ import { colors, space, touch } from '../../theme';
 import Text from '../text/Text';
 
 export default function Tabs({ label, options, value, onChange, large }) {
+  const minWidth = `${Math.floor(100 / options.length)}%`;
   return (
     <View role="tablist" aria-label={label} style={styles.tabs}>
       {options.map(option => {
@@ -15,6 +16,7 @@ export default function Tabs({ label, options, value, onChange, large }) {
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.tab,
+              { minWidth },
               large && styles.large,
               selected && styles.selected,
               pressed && styles.pressed,
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '25%',
     maxWidth: '100%',
     minHeight: touch.normal,
     justifyContent: 'center',

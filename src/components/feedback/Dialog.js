@@ -1,6 +1,7 @@
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -21,7 +22,8 @@ export default function Dialog({
     <Modal
       transparent
       aria-label={title}
-      animationType="fade"
+      // iOS drops a dialog that opens while the last one is still fading.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
@@ -39,6 +41,7 @@ export default function Dialog({
             </Text>
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >

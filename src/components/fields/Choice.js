@@ -13,6 +13,8 @@ const asOption = option =>
     : option;
 
 export default function Choice({ options, value, onChange, ...labelling }) {
+  // Three share a line; any other number go in pairs.
+  const minWidth = options.length === 3 ? '31%' : '48%';
   return (
     <Labelled {...labelling}>
       <View role="radiogroup" aria-label={labelling.label} style={styles.group}>
@@ -28,6 +30,7 @@ export default function Choice({ options, value, onChange, ...labelling }) {
               style={({ pressed }) => [
                 box.outline,
                 styles.option,
+                { minWidth },
                 (pressed || checked) && box.pressed,
                 checked && box.active,
                 !!labelling.error && box.invalid,

@@ -31,6 +31,7 @@ const inks = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  // Left even for a name in Arabic or Hebrew, which would leave its column.
+  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

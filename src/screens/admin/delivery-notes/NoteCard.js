@@ -15,8 +15,8 @@ export default function NoteCard({ note, facts = [], onPress }) {
         facts={[
           { label: 'Created', value: day(note.createdAt) },
           { label: 'Receipts', value: note.receiptIds.length },
+          { label: 'Signed by', value: note.signerName ?? 'No one yet' },
           ...facts,
-          { label: 'Signed by', value: note.signerName, wide: true },
         ]}
       />
     </Card>

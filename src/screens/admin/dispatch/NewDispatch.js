@@ -5,7 +5,7 @@ import { newId } from '../../../device/ids';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import DispatchFields, { dispatchAsTyped } from './DispatchFields';
 
-export default function NewDispatch({ navigation }) {
+export default function NewDispatch({ navigation, route }) {
   const saving = useSavingForm({
     schema: newDispatchSchema,
     defaults: dispatchAsTyped(null),
@@ -15,7 +15,10 @@ export default function NewDispatch({ navigation }) {
       await write([createDispatch({ ...details, id })], 'Dispatch created');
       return id;
     },
-    onSaved: id => navigation.replace('DispatchDetail', { id }),
+    onSaved: id =>
+      route.params?.toChoose
+        ? navigation.goBack()
+        : navigation.replace('DispatchDetail', { id }),
   });
 
   return (

@@ -39,18 +39,18 @@ export default function Packing({ dispatch }) {
       <ButtonRow>
         <Button
           kind="outline"
+          label="Scan"
+          icon={ScanBarcode}
+          large
+          onPress={() => setScanning(true)}
+        />
+        <Button
+          kind="outline"
           label="Choose"
           icon={ListChecks}
           large
           busy={busy}
           onPress={() => setPicked([])}
-        />
-        <Button
-          kind="outline"
-          label="Scan"
-          icon={ScanBarcode}
-          large
-          onPress={() => setScanning(true)}
         />
       </ButtonRow>
       {scanning && (
@@ -74,7 +74,7 @@ export default function Packing({ dispatch }) {
           onClose={() => setPicked(null)}
         />
       )}
-      {!scanning && !picked && <HandScans onScan={onScan} />}
+      <HandScans onScan={onScan} />
     </>
   );
 }

@@ -4,8 +4,6 @@ import WhenLoaded from '../../shared/saving/WhenLoaded';
 import StepForm from './StepForm';
 import WorkList from '../receipt-lists/WorkList';
 
-const TITLE = 'Deliver cargo';
-
 const NOTHING_SHIPPED = {
   icon: Truck,
   title: 'Nothing to deliver',
@@ -14,14 +12,15 @@ const NOTHING_SHIPPED = {
 };
 
 export default function DeliverCargo({ route }) {
-  const receiptId = route.params?.receiptId;
+  const { receiptId, walkIn } = route.params ?? {};
+  const title = walkIn ? 'Walk-in pickup' : 'Deliver cargo';
   const query = useReceipt(receiptId);
 
   return receiptId ? (
-    <WhenLoaded title={TITLE} query={query}>
+    <WhenLoaded title={title} query={query}>
       {() => (
         <StepForm
-          title={TITLE}
+          title={title}
           draft="deliver"
           query={query}
           status="Delivered"
@@ -30,7 +29,7 @@ export default function DeliverCargo({ route }) {
     </WhenLoaded>
   ) : (
     <WorkList
-      title={TITLE}
+      title={title}
       heading="Shipped, not delivered yet"
       statuses={['Shipped']}
       screen="DeliverCargo"

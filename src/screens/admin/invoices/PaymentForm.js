@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayOf } from '../../../../rules/dates';
+import { openAmount } from '../../../../rules/invoices';
 import { paymentSchemaFor } from '../../../../rules/schemas/invoices';
 import { recordPayment } from '../../../api/invoices';
 import { Card, DateField, Field, FormPage } from '../../../components';
@@ -10,7 +11,11 @@ export default function PaymentForm({ title, invoice }) {
   const navigation = useNavigation();
   const saving = useSavingForm({
     schema: paymentSchemaFor(invoice),
-    defaults: { amount: '', date: dayOf(new Date()), method: '' },
+    defaults: {
+      amount: openAmount(invoice).toFixed(2),
+      date: dayOf(new Date()),
+      method: '',
+    },
     draft: `payment-${invoice.id}`,
     save: (details, write) =>
       write([recordPayment(invoice, details)], 'Payment recorded'),
@@ -21,7 +26,12 @@ export default function PaymentForm({ title, invoice }) {
     <FormPage title={title} submitLabel="Save payment" {...saving}>
       <InvoiceCard invoice={invoice} />
       <Card>
-        <Field name="amount" label="Amount ($)" keypad="decimal" />
+        <Field
+          name="amount"
+          label="Amount ($)"
+          keypad="decimal"
+          selectTextOnFocus
+        />
         <Field
           name="method"
           label="Method"

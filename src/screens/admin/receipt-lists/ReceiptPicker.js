@@ -1,5 +1,6 @@
 import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
+import { shelfOf } from '../../../../rules/statuses';
 import { identifyCargo } from '../../../api/lookup';
 import { receiptName, useReceipts } from '../../../api/receipts';
 import { Button, PickerSheet, StatusDot } from '../../../components';
@@ -15,7 +16,7 @@ const asOption = receipt => ({
   detail: joined(
     receipt.agent?.code,
     plural(receipt.pieces, 'piece'),
-    receipt.location && `Shelf ${receipt.location}`,
+    shelfOf(receipt) && `Shelf ${receipt.location}`,
   ),
   right: <StatusDot status={receipt.status} waiting={receipt.waiting} />,
 });
@@ -35,6 +36,7 @@ export default function ReceiptPicker({
   const [search, setSearch] = useState('');
   const [scanning, setScanning] = useState(false);
   const receipts = useReceipts({ q: search.trim(), statuses, agentId });
+  const stopScanning = () => setScanning(false);
 
   async function pickScanned(scan) {
     const cargo = await identifyCargo(scan);
@@ -71,15 +73,16 @@ export default function ReceiptPicker({
       onSearch={setSearch}
       onScan={() => setScanning(true)}
       onPick={receipt => onPick(receipt)}
-      onClose={onClose}
-    >
-      {scanning && (
-        <ScanSheet
-          doneLabel={several && 'Back to the list'}
-          onScan={pickScanned}
-          onClose={() => setScanning(false)}
-        />
-      )}
-    </PickerSheet>
+      onClose={scanning ? stopScanning : onClose}
+      instead={
+        scanning && (
+          <ScanSheet
+            doneLabel={several && 'Back to the list'}
+            onScan={pickScanned}
+            onClose={stopScanning}
+          />
+        )
+      }
+    />
   );
 }

@@ -15,10 +15,10 @@ export default function InstructionCard({ instruction }) {
     >
       <Facts
         facts={[
-          { label: 'Ship by', value: inWords(mode) },
+          { label: 'Mode', value: inWords(mode) },
           { label: 'Consignee', value: consignee },
           { label: 'Destination', value: `${city}, ${countryName(country)}` },
-          { label: 'Insured for', value: dollars(insuranceValue) },
+          { label: 'Insurance value', value: dollars(insuranceValue) },
           { label: 'Notes', value: notes, wide: true },
         ]}
       />

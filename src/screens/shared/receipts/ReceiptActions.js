@@ -14,8 +14,8 @@ import { useSharePdf } from '../documents/useSharePdf';
 export default function ReceiptActions({ receipt: { id, number, status } }) {
   const navigation = useNavigation();
   const { share, busy } = useSharePdf();
-  const opening = screen => () =>
-    navigation.navigate(screen, { receiptId: id });
+  const opening = (screen, params) => () =>
+    navigation.navigate(screen, { receiptId: id, ...params });
   const isHere =
     status !== 'Registered' && RECEIPT_TABS.pending.includes(status);
 
@@ -46,7 +46,7 @@ export default function ReceiptActions({ receipt: { id, number, status } }) {
           <Row
             icon={HandHelping}
             title="Walk-in pickup"
-            onPress={opening('DeliverCargo')}
+            onPress={opening('DeliverCargo', { walkIn: true })}
           />
         )}
         <Row

@@ -1,16 +1,14 @@
+import { shelfOf } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
 import { Card, Facts, StatusDot, Text } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import { day, joined, pounds } from '../../../utils/format';
 
 export default function ReceiptCard({ receipt, onPress }) {
-  const { agent, location, receivedAt, createdAt } = receipt;
+  const { agent, receivedAt, createdAt } = receipt;
   const isAdmin = useIsAdmin();
-  const whose = joined(
-    agent?.code,
-    agent?.name,
-    location && `Shelf ${location}`,
-  );
+  const shelf = shelfOf(receipt);
+  const whose = joined(shelf && `Shelf ${shelf}`, agent?.code, agent?.name);
 
   return (
     <Card
@@ -19,11 +17,9 @@ export default function ReceiptCard({ receipt, onPress }) {
       right={<StatusDot status={receipt.status} waiting={receipt.waiting} />}
       onPress={onPress}
     >
-      {isAdmin && (
-        <Text numberOfLines={2}>
-          {joined(receipt.shipperName, receipt.description)}
-        </Text>
-      )}
+      <Text numberOfLines={2}>
+        {joined(receipt.shipperName, receipt.description)}
+      </Text>
       <Facts
         columns={3}
         facts={[

@@ -11,12 +11,7 @@ function adminStep({ status, dispatchId }) {
     Registered: { label: 'Receive', screen: 'ReceiveCargo' },
     InstructionGiven: LOCATE,
     Missing: LOCATE,
-    Located: {
-      label: 'Dispatch',
-      move: 'popTo',
-      screen: 'Tabs',
-      params: { screen: 'Dispatch' },
-    },
+    Located: { label: 'Pack', screen: 'PackReceipt' },
     Packed: {
       label: 'Open dispatch',
       screen: 'DispatchDetail',
@@ -36,10 +31,7 @@ export default function ReceiptFooter({ receipt }) {
   const navigation = useNavigation();
   const step = (useIsAdmin() ? adminStep : agentStep)(receipt);
   const takeStep = () =>
-    navigation[step.move ?? 'push'](
-      step.screen,
-      step.params ?? { receiptId: receipt.id },
-    );
+    navigation.push(step.screen, step.params ?? { receiptId: receipt.id });
 
   return (
     <ButtonRow>

@@ -1,3 +1,4 @@
+import { shelfOf } from '../../../../rules/statuses';
 import { Card, Facts, StatusDot } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import { cubicFeet, day, joined, pounds } from '../../../utils/format';
@@ -22,7 +23,7 @@ export default function ReceiptSummary({ receipt }) {
             value: agent?.name,
             detail: agent?.code,
           },
-          { label: 'Shelf', value: receipt.location, large: true },
+          { label: 'Shelf', value: shelfOf(receipt), large: true },
           { label: 'Shipper', value: receipt.shipperName },
           { label: 'Received', value: day(receipt.receivedAt) },
           {

@@ -28,7 +28,7 @@ export default function ServerSetting() {
     <>
       <Button
         kind="text"
-        tone="link"
+        tone={address ? 'muted' : 'link'}
         icon={Server}
         label={
           address ? `${withoutScheme(address)} · Change` : 'Set the server'

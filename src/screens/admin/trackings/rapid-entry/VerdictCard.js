@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { shelfOf } from '../../../../../rules/statuses';
 import { receiptName } from '../../../../api/receipts';
 import { changeTrackingStatus } from '../../../../api/trackings';
 import { Button, Notice } from '../../../../components';
@@ -13,7 +14,7 @@ const storyOf = ({ status, registeredAt, receipt }) =>
         status === 'Damaged' && status,
         receiptName(receipt),
         receipt.agent?.code,
-        receipt.location,
+        shelfOf(receipt),
       )
     : joined(status, moment(registeredAt));
 

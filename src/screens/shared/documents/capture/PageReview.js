@@ -48,7 +48,7 @@ export default function PageReview({ review, room }) {
         <Filmstrip pictures={pages} shown={shown} onShow={review.show} />
         <View style={styles.tally}>
           <Text variant="detail">{`Page ${shown + 1} of ${pages.length}`}</Text>
-          <Text variant="detail">
+          <Text variant="detail" style={styles.flushRight}>
             {page.replaces ? 'Replaces the blurry one' : roomLeft}
           </Text>
         </View>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   tally: { alignItems: 'flex-end', maxWidth: '60%' },
+  flushRight: { textAlign: 'right' },
 });

@@ -1,19 +1,20 @@
-import { Children } from 'react';
+import { Children, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../../../theme';
 
 const TILE_WIDTH = 88;
-const GUTTERS = 4 * space.md;
+const USUAL_WIDTH = 350;
 
 /** A grid of as many columns as leave a caption room at the user's text size. */
 export default function Tiles({ children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(
-    2,
-    Math.round((width - GUTTERS) / (TILE_WIDTH * fontScale)),
-  );
+  const { fontScale } = useWindowDimensions();
+  // Measured, since in a browser the window may be far wider than the app.
+  const [width, setWidth] = useState(USUAL_WIDTH);
+  const measure = ({ nativeEvent }) =>
+    setWidth(nativeEvent.layout.width || width);
+  const columns = Math.max(2, Math.round(width / (TILE_WIDTH * fontScale)));
   return (
-    <View style={styles.grid}>
+    <View style={styles.grid} onLayout={measure}>
       {Children.toArray(children).map(tile => (
         <View
           key={tile.key}
