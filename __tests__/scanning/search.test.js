@@ -147,7 +147,7 @@ test('a tracking is linked, marked damaged, given another carrier and unlinked',
   await handScan(serial);
 
   await press('Link to receipt');
-  await press(new RegExp(receipt.number), 'checkbox');
+  await scanWithSheet(receipt.number);
   await becomes({ status: 'Linked', receiptId: receipt.id });
   await change('Change status', 'Damaged');
   await change('Change carrier', 'DHL');

@@ -1,6 +1,7 @@
 // Puts a pretend phone under the app. Tests script it through ./phone.js.
 import 'react-native-gesture-handler/jestSetup';
 import { fileSystem as mockFileSystem } from './native/fileSystem';
+import { modal as mockModal } from './native/modal';
 import {
   dropRequests,
   networking as mockNetworking,
@@ -42,6 +43,9 @@ jest.mock(
 jest.mock('react-native/Libraries/AppState/AppState', () =>
   mockDefault(mockSystem.appState),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  mockDefault(mockModal(require('react'))),
+);
 jest.mock('react-native/Libraries/Network/RCTNetworking', () =>
   mockDefault(mockNetworking),
 );
@@ -77,6 +81,7 @@ global.FormData = require('react-native/Libraries/Network/FormData').default;
 global.navigator = { product: 'ReactNative' };
 
 beforeEach(resetState);
+afterEach(() => expect(mockState.modalsOverlapped).toBe(false));
 afterAll(() => {
   dropRequests();
   removeAllFiles();

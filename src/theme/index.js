@@ -2,7 +2,6 @@ export const colors = {
   navy: '#233E55',
   gloss: '#4C677E',
   slate: '#5D768B',
-  progress: '#5A87AB',
   page: '#F6F8FA',
   tint: '#ECF1F7',
   card: '#FFFFFF',

@@ -1,5 +1,5 @@
 /** Text as a search sees it: "peru" finds "Perú". */
-export const folded = text =>
+const folded = text =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

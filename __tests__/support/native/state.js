@@ -37,6 +37,8 @@ export function resetState() {
     connected: true,
     outsideHostsAsked: [],
     appState: 'active',
+    modals: 0,
+    modalsOverlapped: false,
     shared: [],
     vibrations: [],
   });

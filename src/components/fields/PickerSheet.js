@@ -2,23 +2,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, hairline, space } from '../../theme';
+import { mentions } from '../../utils/text';
 import Row from '../cards/Row';
 import SearchField from '../controls/SearchField';
 import List from '../page/List';
 import Sheet from '../page/Sheet';
 
-// "peru" finds "Perú".
-const folded = text =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-
 function matching(options, search) {
-  const wanted = folded(search);
-  const items = options.filter(({ label, detail = '' }) =>
-    folded(`${label} ${detail}`).includes(wanted),
+  const items = options.filter(({ label, detail }) =>
+    mentions([label, detail], search),
   );
   return { data: { items } };
 }
@@ -35,7 +27,7 @@ export default function PickerSheet({
   onClose,
   empty = { title: 'Nothing to choose from' },
   footer,
-  children,
+  instead,
 }) {
   const [search, setSearch] = useState('');
   const forgetSearch = useEffectEvent(() => onSearch?.(''));
@@ -57,7 +49,7 @@ export default function PickerSheet({
   }
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} instead={instead} onClose={onClose}>
       <View style={styles.search}>
         <SearchField
           label="Search"
@@ -76,8 +68,6 @@ export default function PickerSheet({
         renderItem={renderItem}
         empty={search ? NO_MATCH : empty}
       />
-
-      {children}
     </Sheet>
   );
 }

@@ -1,33 +1,30 @@
 import X from 'lucide-react-native/icons/x';
-import { Modal } from 'react-native';
 import IconButton from '../controls/IconButton';
+import Cover from './Cover';
 import Frame from './Frame';
 import TitleBand from './TitleBand';
 
-// A page that slides over the whole screen. Mount it to open it.
-export default function Sheet({ title, footer, onClose, children }) {
+// A page that slides over the whole screen. Mount it to open it. Another Cover,
+// such as the scanner, is shown `instead` of it and not on top.
+export default function Sheet({ title, footer, instead, onClose, children }) {
   return (
-    <Modal
-      aria-label={title}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <Frame role="none" footer={footer}>
-        <TitleBand
-          title={title}
-          left={
-            <IconButton
-              icon={X}
-              label="Close"
-              tone="inverse"
-              onPress={onClose}
-            />
-          }
-        />
-        {children}
-      </Frame>
-    </Modal>
+    <Cover label={title} onClose={onClose}>
+      {instead || (
+        <Frame role="none" footer={footer}>
+          <TitleBand
+            title={title}
+            left={
+              <IconButton
+                icon={X}
+                label="Close"
+                tone="inverse"
+                onPress={onClose}
+              />
+            }
+          />
+          {children}
+        </Frame>
+      )}
+    </Cover>
   );
 }

@@ -20,15 +20,12 @@ export default function SearchBody() {
   // With a hand scanner, one box follows another without a tap on Back.
   const showsResult = useShowsResult();
   const inFront = useIsFocused();
-  useHandScanner(
-    value => {
-      if (showsResult) {
-        navigation.getParent().popToTop();
-      }
-      takeScan(readTyped(value));
-    },
-    showsResult || (inFront && !scanning),
-  );
+  useHandScanner(value => {
+    if (showsResult) {
+      navigation.getParent().popToTop();
+    }
+    takeScan(readTyped(value));
+  }, showsResult || inFront);
 
   return (
     <>

@@ -84,14 +84,13 @@ export default function Trackings({ navigation }) {
           />
         )}
       />
-      {scanning ? (
+      <HandScans onScan={searchFor} />
+      {scanning && (
         <ScanSheet
           prefer="tracking"
           onScan={searchFor}
           onClose={() => setScanning(false)}
         />
-      ) : (
-        <HandScans onScan={searchFor} />
       )}
     </Page>
   );

@@ -55,7 +55,7 @@ export default function TrackingsField({
           onPress={() => setOpen('list')}
         />
       </ButtonRow>
-      {!open && <HandScans onScan={onScan} />}
+      <HandScans onScan={onScan} />
       {open === 'scanner' && (
         <ScanSheet
           title="Scan boxes"

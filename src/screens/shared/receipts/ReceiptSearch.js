@@ -15,7 +15,7 @@ export default function ReceiptSearch({ onScan, ...field }) {
         onScan={() => setScanning(true)}
         {...field}
       />
-      {!scanning && <HandScans onScan={onScan} />}
+      <HandScans onScan={onScan} />
       {scanning && (
         <ScanSheet onScan={onScan} onClose={() => setScanning(false)} />
       )}

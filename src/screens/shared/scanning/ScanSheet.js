@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Modal } from 'react-native';
-import { Button, Frame, Notice } from '../../../components';
+import { Button, Cover, Frame, Notice } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import Scanner from './Scanner';
 import { useVerdicts } from './useVerdicts';
@@ -35,14 +33,7 @@ export default function ScanSheet({
   );
 
   return (
-    <Modal
-      visible={useIsFocused()}
-      aria-label={title}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Cover label={title} onClose={onClose}>
       <Frame
         role="none"
         footer={
@@ -61,6 +52,6 @@ export default function ScanSheet({
           {verdict && <Notice large {...verdict} />}
         </Scanner>
       </Frame>
-    </Modal>
+    </Cover>
   );
 }

@@ -15,7 +15,7 @@ async function tell({ tone, title, message, action }) {
   }
 }
 
-/** Gives a hand scanner's scans to ScanSheet's `onScan` while the sheet is shut. */
+/** Gives a hand scanner's scans to ScanSheet's `onScan` while no sheet is open. */
 export default function HandScans({ onScan }) {
   const take = useVerdicts(onScan, verdict => verdict && tell(verdict));
   function onRead(text) {

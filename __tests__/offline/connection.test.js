@@ -1,0 +1,35 @@
+import { checkConnection } from '../../src/api/http/health';
+import { isOffline, setOffline } from '../../src/store/connection';
+
+const mockCalls = [];
+jest.mock('../../src/api/http/client', () => ({
+  request: () =>
+    new Promise((answer, reject) =>
+      mockCalls.push({ answer, fail: () => reject({ unreachable: true }) }),
+    ),
+}));
+
+/** Starts two checks, and ends them in the order of `outcomes`. */
+async function check(...outcomes) {
+  const checks = [checkConnection(), checkConnection()];
+  const calls = mockCalls.splice(0);
+  for (const [which, outcome] of outcomes) {
+    calls[which][outcome]();
+    await checks[which];
+  }
+}
+
+test('an answer counts, though it is slower than the next check', async () => {
+  setOffline(true);
+  await check([0, 'answer']);
+  expect(isOffline()).toBe(false);
+});
+
+test.each([
+  ['answer', 'fail', false],
+  ['fail', 'answer', true],
+])('a newer %s stands against an older %s', async (newer, older, offline) => {
+  setOffline(!offline);
+  await check([1, newer], [0, older]);
+  expect(isOffline()).toBe(offline);
+});
