@@ -40,6 +40,7 @@ export { default as WelcomePage } from './page/WelcomePage';
 export { default as Highlight } from './text/Highlight';
 export { default as SectionTitle } from './text/SectionTitle';
 export { default as Text } from './text/Text';
+export { TextLimit } from './text/TextLimit';
 export { confirm, withdrawQuestion } from './feedback/confirm';
 export { toast } from './feedback/toast';
 export { PhoneStatus } from './page/PhoneStatus';

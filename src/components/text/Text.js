@@ -1,15 +1,20 @@
+import { use } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { tones, type } from '../../theme';
+import { TextLimit } from './TextLimit';
 
 export default function Text({
   variant = 'body',
   tone = ['label', 'detail'].includes(variant) ? 'muted' : 'plain',
   centered,
+  maxFontSizeMultiplier = Infinity,
   style,
   ...props
 }) {
+  const limit = Math.min(maxFontSizeMultiplier, use(TextLimit));
   return (
     <NativeText
+      maxFontSizeMultiplier={Number.isFinite(limit) ? limit : undefined}
       style={[
         styles.text,
         variants[variant],

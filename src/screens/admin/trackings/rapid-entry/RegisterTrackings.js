@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { confirm, Frame, Tabs, toast } from '../../../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { confirm, Frame, Tabs, TextLimit, toast } from '../../../../components';
 import { plural } from '../../../../utils/format';
 import Scanner from '../../../shared/scanning/Scanner';
 import { useLatest } from '../../../../utils/useLatest';
@@ -19,6 +19,9 @@ const STATUSES = ['Arrived', 'Damaged', 'Expected'].map(value => ({
   label: value,
 }));
 
+// The camera, the verdict and the list share one screen, which is full at this width.
+const NARROWEST = 270;
+
 const agreesToLeave = unsure =>
   confirm({
     title: `${plural(unsure, 'scan is', 'scans are')} not registered`,
@@ -34,6 +37,7 @@ export default function RegisterTrackings({ navigation, route }) {
   useIsFocused();
   const { entries, shown } = run;
   const [editing, setEditing] = useState(null);
+  const { width } = useWindowDimensions();
   const keyboardOpen = useKeyboardOpen();
 
   const openEntry = useLatest(entry =>
@@ -72,47 +76,49 @@ export default function RegisterTrackings({ navigation, route }) {
   );
 
   return (
-    <Frame
-      footer={
-        !keyboardOpen && (
-          <RunFooter
-            empty={!entries.length}
-            onDone={leave}
-            onMakeReceipt={makeReceipt}
-          />
-        )
-      }
-    >
-      <Scanner
-        title="Register trackings"
-        hint="Point at the tracking barcode"
-        prefer="tracking"
-        startWith={route.params?.serial}
-        onScan={run.onScan}
-        onMoreNumbers={run.onMoreNumbers}
-        onClose={leave}
-        style={styles.camera}
+    <TextLimit value={width / NARROWEST}>
+      <Frame
+        footer={
+          !keyboardOpen && (
+            <RunFooter
+              empty={!entries.length}
+              onDone={leave}
+              onMakeReceipt={makeReceipt}
+            />
+          )
+        }
       >
-        {shown && (
-          <VerdictCard
-            entry={shown}
+        <Scanner
+          title="Register trackings"
+          hint="Point at the tracking barcode"
+          prefer="tracking"
+          startWith={route.params?.serial}
+          onScan={run.onScan}
+          onMoreNumbers={run.onMoreNumbers}
+          onClose={leave}
+          style={styles.camera}
+        >
+          {shown && (
+            <VerdictCard
+              entry={shown}
+              run={run}
+              onAnotherBox={() => setEditing(shown)}
+            />
+          )}
+        </Scanner>
+        {tabs}
+        <View style={!keyboardOpen && styles.list}>
+          {!keyboardOpen && <EntryList entries={entries} onPress={openEntry} />}
+        </View>
+        {editing && (
+          <EntryDialog
+            entry={editing}
             run={run}
-            onAnotherBox={() => setEditing(shown)}
+            onClose={() => setEditing(null)}
           />
         )}
-      </Scanner>
-      {tabs}
-      <View style={!keyboardOpen && styles.list}>
-        {!keyboardOpen && <EntryList entries={entries} onPress={openEntry} />}
-      </View>
-      {editing && (
-        <EntryDialog
-          entry={editing}
-          run={run}
-          onClose={() => setEditing(null)}
-        />
-      )}
-    </Frame>
+      </Frame>
+    </TextLimit>
   );
 }
 
