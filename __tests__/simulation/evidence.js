@@ -21,7 +21,7 @@ function groupBy(items, keyOf) {
   return key => groups.get(key) ?? [];
 }
 
-/** Gives `tracesOf(action)`: the records that show it to have happened. */
+/** Gives `tracesOf(action, wasSent)`: the records that show it to have happened. */
 export async function gatherEvidence(admin, invoice) {
   const [movements, receipts, trackings, dispatches] = await Promise.all(
     ['/movements', '/receipts', '/trackings', '/dispatches'].map(path =>
@@ -45,12 +45,13 @@ export async function gatherEvidence(admin, invoice) {
     ({ dispatchId, receiptId, at }) => `${dispatchId} ${receiptId} ${at}`,
   );
 
-  return function tracesOf({ requests, at }) {
+  return function tracesOf({ requests, at }, wasSent) {
     const { url, data } = requests[requests.length - 1];
     const [, resource, id, verb] = url.split('/');
     const dispatchWhen = test =>
       withId(id).filter(({ status }) => test(status));
-    if (resource === 'trackings') {
+    // A second scan of a box leaves no trace of its own, and no second record.
+    if (resource === 'trackings' && wasSent) {
       return withSerial(data.serial);
     }
     const traces = {
@@ -60,4 +61,45 @@ export async function gatherEvidence(admin, invoice) {
     };
     return traces[verb]?.() ?? withId(data.movementId ?? data.id);
   };
+}
+
+function faultOfWaiting(traces, { action, disk }) {
+  if (action.requests.some(({ file }) => file && !disk.files.has(file.name))) {
+    return 'lost a picture';
+  }
+  // After five 500s nobody knows; Reapply then sends the same key.
+  const mayBeDone = action.refusal?.status === 500;
+  return traces.length > 0 && !mayBeDone && 'waits, though it was done';
+}
+
+function faultOfSent(traces, { author }, lastArrivals) {
+  if (traces.length !== 1) {
+    return `happened ${traces.length} times`;
+  }
+  const [{ userId, receiptId, recordedAt, signer, attachments }] = traces;
+  if (!recordedAt) {
+    return false;
+  }
+  const chain = `${author.id} ${receiptId}`;
+  const overtook = recordedAt < lastArrivals.get(chain);
+  const signatures = attachments.filter(({ kind }) => kind === 'signature');
+  lastArrivals.set(chain, recordedAt);
+  return (
+    (userId !== author.id && 'went as someone else') ||
+    (overtook && 'arrived out of order') ||
+    (signatures.length !== (signer ? 1 : 0) && 'has the wrong signatures')
+  );
+}
+
+/** What went wrong with the `saved` actions, given those still `waiting` by id. */
+export function faultsIn(saved, waiting, tracesOf) {
+  const lastArrivals = new Map();
+  return saved.flatMap(action => {
+    const left = waiting.get(action.id);
+    const traces = tracesOf(action, !left);
+    const fault = left
+      ? faultOfWaiting(traces, left)
+      : faultOfSent(traces, action, lastArrivals);
+    return fault ? `${action.title} ${fault}` : [];
+  });
 }

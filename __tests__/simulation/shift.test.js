@@ -11,7 +11,7 @@ import { folder } from '../support/native/state';
 import { samplePhoto } from '../support/samplePictures';
 import { serverForFile } from '../support/server';
 import { chanceFrom } from './chance';
-import { gatherEvidence } from './evidence';
+import { faultsIn, gatherEvidence } from './evidence';
 import { createHandset } from './handset';
 import { BAD_DAY, decide } from './network';
 import { createWork } from './work';
@@ -164,36 +164,7 @@ test(
     jest.useRealTimers();
     const tracesOf = await gatherEvidence(server.admin, warehouse.invoice);
 
-    const lastArrivals = new Map();
-    for (const action of saved) {
-      const traces = tracesOf(action);
-      const { title, id, author } = action;
-      if (waiting.has(id)) {
-        const { action: parked, disk } = waiting.get(id);
-        const files = parked.requests.flatMap(({ file }) => file?.name ?? []);
-        const lost = files.filter(name => !disk.files.has(name));
-        // After five 500s nobody knows; Reapply then sends the same key.
-        const unknown = parked.refusal?.status === 500;
-        expect({ title, lost, done: unknown ? 0 : traces.length }).toEqual({
-          title,
-          lost: [],
-          done: 0,
-        });
-        continue;
-      }
-      expect({ title, done: traces.length }).toEqual({ title, done: 1 });
-
-      const [{ userId, receiptId, recordedAt, signer, attachments }] = traces;
-      if (recordedAt) {
-        const chain = `${author.id} ${receiptId}`;
-        expect(userId).toBe(author.id);
-        expect(recordedAt >= (lastArrivals.get(chain) ?? '')).toBe(true);
-        expect(
-          attachments.filter(({ kind }) => kind === 'signature'),
-        ).toHaveLength(signer ? 1 : 0);
-        lastArrivals.set(chain, recordedAt);
-      }
-    }
+    expect(faultsIn(saved, waiting, tracesOf)).toEqual([]);
 
     // The day was as bad as intended, and most work still got through.
     expect([...seen]).toEqual(
