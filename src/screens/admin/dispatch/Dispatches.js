@@ -22,7 +22,7 @@ export default function Dispatches({ navigation }) {
       title="Dispatch"
       query={dispatches}
       scroll={false}
-      footer={<Button label="New dispatch" icon={Plus} onPress={add} />}
+      footer={<Button large label="New dispatch" icon={Plus} onPress={add} />}
     >
       <Tabs
         label="Dispatches"

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { refetchShown } from '../../../api/cache/freshness';
-import { Card, Field, FormPage, toast } from '../../../components';
+import { Card, Field, FormPage, Notice, toast } from '../../../components';
+import { useOffline } from '../../../store/connection';
 import { useSavingForm } from '../../shared/saving/useSavingForm';
 import PasswordDialog from './PasswordDialog';
 
@@ -14,6 +16,7 @@ export default function NewPersonPage({
   children,
 }) {
   const navigation = useNavigation();
+  const offline = useOffline();
   const [made, setMade] = useState(null);
   const saving = useSavingForm({
     schema,
@@ -33,6 +36,13 @@ export default function NewPersonPage({
 
   return (
     <FormPage title={title} {...saving}>
+      {offline && (
+        <Notice
+          tone="waiting"
+          icon={WifiOff}
+          message="Accounts are made online only. What you enter stays here until then."
+        />
+      )}
       {children}
       <Card>
         <Field

@@ -16,7 +16,7 @@ const NO_MATCH = {
 const noInvoices = isAdmin => ({
   title: 'No invoices yet',
   message: isAdmin
-    ? 'New invoice bills an agent for freight, storage or handling.'
+    ? 'Make one to bill an agent for freight, storage or handling.'
     : 'They appear here when the warehouse bills you.',
 });
 

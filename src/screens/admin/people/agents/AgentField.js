@@ -30,6 +30,7 @@ export default function AgentField({ orUnknown, ...props }) {
       as={PickerField}
       options={options}
       empty={NO_AGENTS}
+      hint={data?.length === 0 && `${NO_AGENTS.title}. ${NO_AGENTS.message}`}
       {...props}
     />
   );
