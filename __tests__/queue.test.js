@@ -8,6 +8,7 @@ import { useSession } from '../src/store/session';
 import {
   fill,
   gone,
+  goOffline,
   openApp,
   openTab,
   press,
@@ -28,11 +29,6 @@ const rename = (agent, name) => editAgent(agent, { name });
 const nameOnServer = async ({ id }) =>
   (await server.admin.get(`/agents/${id}`)).name;
 const stored = () => [...phone.storage.values()].join();
-
-async function goOffline() {
-  await setConnected(false);
-  await see(/^Offline/);
-}
 
 async function openMore(item) {
   await openTab('More');
@@ -151,6 +147,7 @@ test("a login portal's 200 does not count as saved", async () => {
   expect(queuedActions()).toHaveLength(1);
 
   await server.resetSwitches();
+  await setConnected(true);
   await synced();
   expect(await nameOnServer(agent)).toBe('Sample Behind Portal');
 });

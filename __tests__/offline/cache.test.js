@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../src/api/cache';
 import { closeDispatch } from '../../src/api/dispatches';
+import * as client from '../../src/api/http/client';
 import { knownTracking } from '../../src/api/trackings';
 import { enqueue } from '../../src/store/queue/enqueue';
 import {
@@ -98,6 +99,32 @@ test('work that was accepted just before the network went is not undone by a res
   await server.setSwitches({ offline: true, only: '^GET /dispatches' });
   await act(() => enqueue([closeDispatch(dispatch)]));
   await synced();
+
+  await restartOffline();
+  await see('Closed');
+});
+
+test('an answer that was overtaken by accepted work does not undo it', async () => {
+  const { receipt, dispatch } = await loadedDispatch();
+  await startApp(server, server.admin);
+  await openTab('Dispatch');
+  await openCard(dispatch);
+  await see(receipt.number);
+
+  const old = await server.admin.get(`/dispatches/${dispatch.id}`);
+  const { get } = client;
+  const asking = jest.spyOn(client, 'get').mockImplementation(async url => {
+    if (!url.endsWith(dispatch.id)) {
+      return get(url);
+    }
+    asking.mockRestore();
+    await server.setSwitches({ offline: true, only: '^GET /dispatches' });
+    await enqueue([closeDispatch(dispatch)]);
+    await synced();
+    return { ...old, destination: 'Sample Late Answer' };
+  });
+  queryClient.refetchQueries({ queryKey: ['dispatch', 'record', dispatch.id] });
+  await fetched('Sample Late Answer');
 
   await restartOffline();
   await see('Closed');

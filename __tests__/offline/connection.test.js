@@ -1,4 +1,4 @@
-import { checkConnection } from '../../src/api/http/health';
+import { checkConnection, watchConnection } from '../../src/api/http/health';
 import { isOffline, setOffline } from '../../src/store/connection';
 
 const mockCalls = [];
@@ -32,4 +32,18 @@ test.each([
   setOffline(!offline);
   await check([1, newer], [0, older]);
   expect(isOffline()).toBe(offline);
+});
+
+test('the server is asked every 5 seconds, and only while it is away', () => {
+  jest.useFakeTimers();
+  const stop = watchConnection();
+  const checksIn15Seconds = offline => {
+    setOffline(offline);
+    mockCalls.length = 0;
+    jest.advanceTimersByTime(15_000);
+    return mockCalls.splice(0).length;
+  };
+  expect([true, false].map(checksIn15Seconds)).toEqual([3, 0]);
+  stop();
+  jest.useRealTimers();
 });

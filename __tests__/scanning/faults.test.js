@@ -9,7 +9,6 @@ import {
   handScan,
   newSerial,
   onServer,
-  pause,
   register,
   scanWithSheet,
   SEARCH,
@@ -95,13 +94,12 @@ test("FedEx's long barcode finds the receipt in the agent's search", async () =>
 test.each([
   ['camera', serial => showBarcodes([serial])],
   ['hand scanner', handScan],
-])('ten boxes 100 ms apart by %s are ten trackings', async (_, scan) => {
+])('ten boxes with no pause by %s are ten trackings', async (_, scan) => {
   const serials = Array.from({ length: 10 }, () => newSerial());
   await startRapidEntry(server);
   await server.setSwitches({ latency: 150 });
   for (const serial of serials) {
     await scan(serial);
-    await pause(100);
   }
   await expectRegistered(serials);
 });
@@ -125,14 +123,16 @@ test('a scan that arrives in two parts is one box', async () => {
     screen.getByLabelText('Hand scanner').props;
   const pressEnter = text => onSubmitEditing({ nativeEvent: { text } });
 
+  jest.useFakeTimers();
   onChangeText(paused.slice(0, 9));
-  await pause(400);
+  jest.advanceTimersByTime(400);
   onChangeText(paused);
   pressEnter(paused);
   // This scanner sends the separator after the ZIP code as Enter.
   pressEnter('42033166');
   pressEnter(split);
-  await pause(400);
+  jest.advanceTimersByTime(400);
+  jest.useRealTimers();
   await expectRegistered([paused, split]);
 });
 

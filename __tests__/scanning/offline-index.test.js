@@ -45,7 +45,7 @@ test('after a start with no network, lookup answers and says how old it is', asy
   await openApp();
 
   await fill({ [SEARCH]: serial.slice(-5) });
-  await see('B-12');
+  await see('A-1');
   await see(/^Offline · as of \d\d:\d\d$/);
   await fill({ [SEARCH]: newSerial('FedEx') });
   await see('Not on this phone');

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as client from '../../src/api/http/client';
 import { receiptIn } from '../shipping/support/cargo';
 import { fill, openApp, press, see, synced } from '../support/app';
 import { phone } from '../support/phone';
@@ -8,7 +9,6 @@ import {
   handScan,
   newSerial,
   onServer,
-  pause,
   register,
   scanWithSheet,
   SEARCH,
@@ -36,7 +36,7 @@ test('the last digits show the box, its receipt, agent and shelf, and open nothi
   await see(`1 tracking ends in ${serial.slice(-4)}`);
   await see(`${receipt.number} · Located`);
   await see(`${agent.code} ${agent.name}`);
-  await see('B-12');
+  await see('A-1');
   expect(screen.getByText(serial.slice(-4))).toHaveStyle({
     backgroundColor: expect.any(String),
   });
@@ -97,14 +97,21 @@ test('a hand scanner goes from one result to the next with no tap', async () => 
 test('a slow answer neither replaces a newer one nor opens its box', async () => {
   await startAsAdmin(server);
   const [slow, quick] = [await register(server), await register(server)];
-  await server.setSwitches({ latency: 700, only: `GET /lookup` });
+  const { get } = client;
+  const slowAnswer = await get('/lookup', { value: slow.serial });
+  let release;
+  const held = new Promise(resolve => (release = () => resolve(slowAnswer)));
+  const asking = jest
+    .spyOn(client, 'get')
+    .mockImplementation((url, params) =>
+      params?.value === slow.serial ? held : get(url, params),
+    );
   await enter(SEARCH, slow.serial);
-  await pause(100);
-  await server.resetSwitches();
   await type(quick.serial);
   await see(quick.serial);
 
-  await pause(900);
+  await act(async () => release());
+  asking.mockRestore();
   expect(screen.getByText('Exact match')).toBeOnTheScreen();
   expect(screen.queryByText(slow.serial)).toBeNull();
   expect(screen.queryByText('Change carrier')).toBeNull();

@@ -9,8 +9,6 @@ import { closeTray, readTray } from '../store/trays';
 import { queryClient } from './cache';
 import { paths } from './http/paths';
 
-/** A fetch that ends just after an upload may have started before it. */
-const OVERLAP_MS = 1000;
 const EXAMINATION_CHECKS_MS = [1000, 2500, 5000, 10_000, 20_000, 60_000];
 
 const recordKey = (parentType, parentId) => [parentType, 'record', parentId];
@@ -96,7 +94,7 @@ export function usePictures(parentType, { id, attachments }) {
       .filter(action => !action.refusal)
       .map(action => action.deletes);
     const justUploaded = accepted
-      .filter(action => action.acceptedAt > fetchedAt - OVERLAP_MS)
+      .filter(action => action.acceptedAt >= fetchedAt)
       .map(action => action.answer);
     const known = [...justUploaded, ...actions.flatMap(queuedPictures)].filter(
       picture => picture?.parentId === id && picture.parentType === parentType,

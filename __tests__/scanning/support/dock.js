@@ -67,6 +67,3 @@ export async function enter(label, text) {
 }
 
 export const handScan = text => enter('Hand scanner', text);
-
-export const pause = ms =>
-  act(() => new Promise(resolve => setTimeout(resolve, ms)));

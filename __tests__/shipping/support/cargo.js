@@ -1,18 +1,9 @@
+import { correct, register } from '../../receipts/support/dock';
+
 /** A receipt of the agent's, corrected straight into `status`. */
-export async function receiptIn({ admin }, agent, status, details) {
-  const { id } = await admin.post('/receipts', {
-    agentId: agent.id,
-    shipperName: 'Sample Shipper',
-    description: 'Sample goods',
-    pieces: 2,
-    weightLb: 12.5,
-    ...details,
-  });
-  return admin.post(`/receipts/${id}/transition`, {
-    status,
-    location: 'B-12',
-    note: 'Sample',
-  });
+export async function receiptIn(server, agent, status, details) {
+  const receipt = await register(server, { agentId: agent.id, ...details });
+  return correct(server, receipt, status);
 }
 
 export const statusOf = async ({ admin }, { id }) =>

@@ -7,7 +7,7 @@ import {
 import { useMemo } from 'react';
 import { listWithEffects, withEffects } from '../../store/queue/effects';
 import { useEffectsSince } from '../../store/queue/hooks';
-import { queryClient } from './index';
+import { noteAsking, queryClient } from './index';
 import { get } from '../http/client';
 
 /** Answers to typed text are not worth room on disk, or long in memory. */
@@ -57,7 +57,10 @@ function listedRecord(type, id) {
 
 export const recordQuery = (type, id, url) => ({
   queryKey: [type, 'record', id],
-  queryFn: () => get(url),
+  queryFn({ queryKey }) {
+    noteAsking(queryKey);
+    return get(url);
+  },
 });
 
 /**
@@ -94,8 +97,12 @@ export function useRecord({ type, id, url, empty, known }) {
 
 export const listQuery = (type, url, params = {}) => ({
   queryKey: [type, 'list', url, params],
-  queryFn: ({ pageParam }) =>
-    get(url, { ...params, cursor: pageParam ?? undefined }),
+  queryFn({ queryKey, pageParam }) {
+    if (!pageParam) {
+      noteAsking(queryKey);
+    }
+    return get(url, { ...params, cursor: pageParam ?? undefined });
+  },
   initialPageParam: null,
   getNextPageParam: page => page.nextCursor,
 });
