@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Empty from '../feedback/Empty';
@@ -10,6 +11,8 @@ import usePullToRefresh from './usePullToRefresh';
 // Otherwise a row added at the top stays out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
+// A row is drawn again only when its item or `renderItem` is another one, so a
+// long list gives a memoised `renderItem`.
 export default function List({
   query,
   renderItem,
@@ -20,6 +23,12 @@ export default function List({
 }) {
   const refreshControl = usePullToRefresh(query);
   const { data, error, hasNextPage, isFetching, fetchNextPage } = query;
+  const renderRow = useCallback(
+    ({ item, index }) => (
+      <View style={!flush && styles.item}>{renderItem(item, index)}</View>
+    ),
+    [renderItem, flush],
+  );
   const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
   const more =
     error && !isFetching ? (
@@ -37,9 +46,7 @@ export default function List({
       <FlashList
         data={data?.items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
-          <View style={!flush && styles.item}>{renderItem(item, index)}</View>
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
           header ? <View style={styles.item}>{header}</View> : null
         }

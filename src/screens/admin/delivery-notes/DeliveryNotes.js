@@ -1,6 +1,6 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { UNDELIVERED, useDeliveryNotes } from '../../../api/deliveryNotes';
 import { Button, List, Page, Tabs } from '../../../components';
 import NoteCard from './NoteCard';
@@ -14,6 +14,18 @@ export default function DeliveryNotes({ navigation }) {
   const [status, setStatus] = useState(UNDELIVERED);
   const notes = useDeliveryNotes(status);
   const add = () => navigation.navigate('NewDeliveryNote');
+
+  const renderItem = useCallback(
+    note => (
+      <NoteCard
+        note={note}
+        onPress={() =>
+          navigation.navigate('DeliveryNoteDetail', { id: note.id })
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Page
@@ -39,14 +51,7 @@ export default function DeliveryNotes({ navigation }) {
           message:
             "A note hands over one agent's shipped receipts with one signature.",
         }}
-        renderItem={note => (
-          <NoteCard
-            note={note}
-            onPress={() =>
-              navigation.navigate('DeliveryNoteDetail', { id: note.id })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

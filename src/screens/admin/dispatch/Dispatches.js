@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AT_WAREHOUSE, useDispatches } from '../../../api/dispatches';
 import { Button, List, Page, Tabs } from '../../../components';
 import DispatchCard from './DispatchCard';
@@ -16,6 +16,18 @@ export default function Dispatches({ navigation }) {
   const dispatches = useDispatches(status);
   const add = () => navigation.navigate('NewDispatch');
   const atWarehouse = status === AT_WAREHOUSE;
+
+  const renderItem = useCallback(
+    dispatch => (
+      <DispatchCard
+        dispatch={dispatch}
+        onPress={() =>
+          navigation.navigate('DispatchDetail', { id: dispatch.id })
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Page
@@ -38,14 +50,7 @@ export default function Dispatches({ navigation }) {
           title: atWarehouse ? 'Nothing to dispatch' : 'Nothing dispatched yet',
           message: 'Start a dispatch, then add located receipts to it.',
         }}
-        renderItem={dispatch => (
-          <DispatchCard
-            dispatch={dispatch}
-            onPress={() =>
-              navigation.navigate('DispatchDetail', { id: dispatch.id })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

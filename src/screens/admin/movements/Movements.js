@@ -15,6 +15,14 @@ const NO_MOVEMENTS = {
   message: 'Every scan and change of status is recorded here.',
 };
 
+const renderItem = movement => (
+  <Card>
+    <Rows>
+      <MovementRow movement={movement} subject />
+    </Rows>
+  </Card>
+);
+
 export default function Movements({ route }) {
   const [receiptId, setReceiptId] = useState(route.params?.receiptId);
   const [firstDay, setFirstDay] = useState();
@@ -40,13 +48,7 @@ export default function Movements({ route }) {
           </Card>
         }
         empty={{ icon: History, ...(filtered ? NO_MATCH : NO_MOVEMENTS) }}
-        renderItem={movement => (
-          <Card>
-            <Rows>
-              <MovementRow movement={movement} subject />
-            </Rows>
-          </Card>
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

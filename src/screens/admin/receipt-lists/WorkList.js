@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { identifyCargo } from '../../../api/lookup';
 import { useReceipts } from '../../../api/receipts';
 import { List, Page, SectionTitle } from '../../../components';
@@ -32,7 +32,10 @@ export default function WorkList({
   const [search, setSearch] = useState('');
   const q = search.trim();
   const receipts = useReceipts({ q, statuses, order });
-  const open = ({ id }) => navigation.push(screen, { receiptId: id });
+  const open = useCallback(
+    ({ id }) => navigation.push(screen, { receiptId: id }),
+    [navigation, screen],
+  );
 
   async function openScanned(scan) {
     const cargo = await identifyCargo(scan);
@@ -47,6 +50,11 @@ export default function WorkList({
     const onPress = () => navigation.push('ReceiptDetail', { id: receipt.id });
     return { ...verdict, action: receipt && { label: 'Open', onPress } };
   }
+
+  const renderItem = useCallback(
+    receipt => <ReceiptCard receipt={receipt} onPress={() => open(receipt)} />,
+    [open],
+  );
 
   return (
     <Page title={title} query={receipts} scroll={false} footer={footer}>
@@ -65,9 +73,7 @@ export default function WorkList({
           </>
         }
         empty={q ? NO_MATCH : empty}
-        renderItem={receipt => (
-          <ReceiptCard receipt={receipt} onPress={() => open(receipt)} />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

@@ -1,6 +1,6 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTrackings } from '../../../api/trackings';
 import { Button, List, Page, SearchField, Tabs } from '../../../components';
 import HandScans from '../../shared/scanning/keyboard/HandScans';
@@ -31,6 +31,18 @@ export default function Trackings({ navigation }) {
   const view = VIEWS.find(({ value }) => value === shown);
   const trackings = useTrackings({ q: q.trim(), ...view.filter });
   const searchFor = scan => setQ(searchTextOf(scan));
+
+  const renderItem = useCallback(
+    tracking => (
+      <TrackingCard
+        tracking={tracking}
+        onPress={() =>
+          navigation.navigate('TrackingDetail', { id: tracking.id })
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Page
@@ -75,14 +87,7 @@ export default function Trackings({ navigation }) {
                 message: 'Boxes appear here as you register them.',
               }
         }
-        renderItem={tracking => (
-          <TrackingCard
-            tracking={tracking}
-            onPress={() =>
-              navigation.navigate('TrackingDetail', { id: tracking.id })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
       <HandScans onScan={searchFor} />
       {scanning && (

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useInvoices } from '../../../api/invoices';
 import { Button, List, Page, SearchField } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
@@ -28,6 +28,16 @@ export default function Invoices({ navigation }) {
   const invoices = useInvoices({ agentId, q });
   const add = () => navigation.navigate('NewInvoice', { agentId });
 
+  const renderItem = useCallback(
+    invoice => (
+      <InvoiceCard
+        invoice={invoice}
+        onPress={() => navigation.navigate('InvoiceDetail', { id: invoice.id })}
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <Page
       title="Invoices"
@@ -52,14 +62,7 @@ export default function Invoices({ navigation }) {
           </>
         }
         empty={{ icon: Receipt, ...(q ? NO_MATCH : noInvoices(isAdmin)) }}
-        renderItem={invoice => (
-          <InvoiceCard
-            invoice={invoice}
-            onPress={() =>
-              navigation.navigate('InvoiceDetail', { id: invoice.id })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

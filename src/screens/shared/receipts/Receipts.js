@@ -1,6 +1,6 @@
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { MOST_COUNTED_MATCHES } from '../../../../rules/limits';
 import { inWords, RECEIPT_TABS } from '../../../../rules/statuses';
 import { useReceipts } from '../../../api/receipts';
@@ -48,6 +48,16 @@ export default function Receipts({ navigation }) {
 
   const searchFor = scan => setSearch(searchTextOf(scan));
 
+  const renderItem = useCallback(
+    receipt => (
+      <ReceiptCard
+        receipt={receipt}
+        onPress={() => navigation.navigate('ReceiptDetail', { id: receipt.id })}
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <Page title="Receipts" query={receipts} scroll={false}>
       <Tabs
@@ -78,14 +88,7 @@ export default function Receipts({ navigation }) {
           </>
         }
         empty={emptyState({ tab, q, elsewhere, unanswered })}
-        renderItem={receipt => (
-          <ReceiptCard
-            receipt={receipt}
-            onPress={() =>
-              navigation.navigate('ReceiptDetail', { id: receipt.id })
-            }
-          />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );

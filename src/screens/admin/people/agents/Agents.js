@@ -1,6 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAgents } from '../../../../api/agents';
 import { Button, List, Page, SearchField } from '../../../../components';
 import { joined } from '../../../../utils/format';
@@ -10,6 +10,18 @@ export default function Agents({ navigation }) {
   const [search, setSearch] = useState('');
   const agents = useAgents(search.trim());
   const add = () => navigation.navigate('NewAgent');
+
+  const renderItem = useCallback(
+    agent => (
+      <PersonCard
+        person={agent}
+        title={agent.name}
+        detail={joined(agent.code, agent.email)}
+        onPress={() => navigation.navigate('EditAgent', { id: agent.id })}
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Page
@@ -32,14 +44,7 @@ export default function Agents({ navigation }) {
           title: search ? 'No agent matches' : 'No agents yet',
           message: 'An agent is a customer whose cargo the warehouse holds.',
         }}
-        renderItem={agent => (
-          <PersonCard
-            person={agent}
-            title={agent.name}
-            detail={joined(agent.code, agent.email)}
-            onPress={() => navigation.navigate('EditAgent', { id: agent.id })}
-          />
-        )}
+        renderItem={renderItem}
       />
     </Page>
   );
