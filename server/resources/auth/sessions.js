@@ -1,6 +1,6 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { fromNow, now } from '../../clock.js';
-import { precompiled } from '../../db/precompiled.js';
+import { batched } from '../../db/batched.js';
 import { sessionEnded } from '../../http/refusals/accounts.js';
 
 const MINUTE = 60_000;
@@ -28,25 +28,24 @@ export async function issueToken(db, kind, { id, sessionId = randomUUID() }) {
   return token;
 }
 
-const selectHolder = precompiled((db, slot) =>
+const selectToken = batched('hash', (db, hashes) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['users.id', 'role', 'agentId', 'sessionId'])
-    .where('hash', '=', slot('hash'))
-    .where('kind', '=', slot('kind'))
-    .where('expiresAt', '>', slot('now'))
+    .select(['hash', 'kind', 'expiresAt', 'sessionId'])
+    .select(['users.id', 'role', 'agentId'])
+    .where('hash', 'in', hashes)
     .where('active', '=', 1),
 );
 
 // The active user who holds this token, as operations receive them.
 export async function holderOf(db, kind, token) {
-  const [user] = await selectHolder(db, {
-    hash: hashOf(token),
-    kind,
-    now: now(),
-  });
-  return user;
+  const [found] = await selectToken(db, hashOf(token));
+  if (found?.kind !== kind || found.expiresAt <= now()) {
+    return undefined;
+  }
+  const { id, role, agentId, sessionId } = found;
+  return { id, role, agentId, sessionId };
 }
 
 async function grantAccess(trx, holder, refreshToken) {

@@ -93,7 +93,7 @@ export function databaseIndex(db, user) {
           .execute(),
       );
     },
-    trackingsWithKey: key => trackings(trackingRowsWithKey(db, { key })),
+    trackingsWithKey: key => trackings(trackingRowsWithKey(db, key)),
     trackingsEnding: (endings, limit) =>
       trackings(
         selectEnding(db, {

@@ -33,7 +33,7 @@ export async function editTracking(
 async function changeCarrier(trx, user, tracking, carrier) {
   const { key } = readSerial(tracking.serial);
   await lockKeys(trx, [key]);
-  const namesakes = await trackingRowsWithKey(trx, { key });
+  const namesakes = await trackingRowsWithKey(trx, key);
   if (namesakes.some(other => other.carrier === carrier)) {
     throw carrierTaken(carrier);
   }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { precompiled } from '../../db/precompiled.js';
+import { batched } from '../../db/batched.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
 import { agentOf } from '../agents/summary.js';
@@ -74,15 +74,16 @@ export async function trackingsOfReceipt(db, user, receiptId) {
   return rows.map(row => presentTracking(user, row));
 }
 
-const selectWithKey = precompiled((db, slot) =>
+const selectWithKey = batched('key', (db, keys) =>
   db
     .selectFrom('trackingSerials as found')
     .innerJoin('trackings', 'trackings.id', 'found.trackingId')
     .$call(withTrackingFields)
-    .where('found.key', '=', slot('key')),
+    .select('found.key')
+    .where('found.key', 'in', keys),
 );
 
 // Newest first, for staff: several when a waybill is shared or an admin chose another carrier.
 // Sorted here because there is nearly always one, and SQLite's sorter costs as much as the lookup.
-export const trackingRowsWithKey = async (db, values) =>
-  (await selectWithKey(db, values)).sort((a, b) => b.seq - a.seq);
+export const trackingRowsWithKey = async (db, key) =>
+  (await selectWithKey(db, key)).sort((a, b) => b.seq - a.seq);

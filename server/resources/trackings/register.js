@@ -45,7 +45,7 @@ export async function registerTracking(trx, user, input) {
   );
   const holders = [];
   for (const { key } of numbers) {
-    const rows = await trackingRowsWithKey(trx, { key });
+    const rows = await trackingRowsWithKey(trx, key);
     holders.push(rows.map(row => presentTracking(user, row)));
   }
 
