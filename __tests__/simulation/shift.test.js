@@ -6,9 +6,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { setImmediate as settle } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
-import sharp from 'sharp';
 import { folder } from '../support/native/state';
-import { samplePhoto } from '../support/samplePictures';
+import { samplePhoto, sampleSignature } from '../support/samplePictures';
 import { serverForFile } from '../support/server';
 import { chanceFrom } from './chance';
 import { faultsIn, gatherEvidence } from './evidence';
@@ -18,8 +17,6 @@ import { createWork } from './work';
 
 const SEED = Number(process.env.SEED ?? 1);
 const ACTIONS = Number(process.env.ACTIONS ?? 400);
-const SCRAWL = `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="100">
-  <path d="M20 80 70 20 120 80 190 30 280 70" fill="none" stroke="black" stroke-width="3"/></svg>`;
 
 const server = serverForFile();
 
@@ -31,10 +28,7 @@ async function samplePictures() {
   };
   return {
     'image/jpeg': store('photo', await samplePhoto({ width: 90, height: 120 })),
-    'image/png': store(
-      'signature',
-      await sharp(Buffer.from(SCRAWL)).png().toBuffer(),
-    ),
+    'image/png': store('signature', await sampleSignature()),
   };
 }
 

@@ -14,3 +14,9 @@ export function samplePage({
 }
 
 export const samplePhoto = options => samplePage(options).jpeg().toBuffer();
+
+const SCRAWL = `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="100">
+  <path d="M20 80 70 20 120 80 190 30 280 70" fill="none" stroke="black" stroke-width="3"/></svg>`;
+
+export const sampleSignature = () =>
+  sharp(Buffer.from(SCRAWL)).png().toBuffer();

@@ -22,7 +22,7 @@ async function call(url, { method = 'POST', token, body }) {
 }
 
 /** Someone at another phone. Their calls throw when refused. */
-async function callerOn(url, { email, password }) {
+export async function callerOn(url, { email, password }) {
   const body = { email, password };
   const { accessToken: token, user } = await call(`${url}/auth/login`, {
     body,
