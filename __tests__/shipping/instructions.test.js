@@ -59,6 +59,7 @@ test('sent again after a lost answer, it is given once', async () => {
   await see(/This needs the server/);
 
   await setConnected(true);
+  await gone(/^Offline/);
   await press('Send instruction');
   await gone('Send instruction');
   expect((await agent.get('/instructions')).items).toMatchObject([

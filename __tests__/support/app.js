@@ -13,7 +13,7 @@ import { useConnection } from '../../src/store/connection';
 import { useQueue } from '../../src/store/queue/state';
 import { setServerAddress, useSession } from '../../src/store/session';
 import { dropRequests } from './native/networking';
-import { setConnected } from './phone';
+import { phone, setAppState, setConnected } from './phone';
 
 // Generous, because it only bounds how long a failing test takes.
 configure({ asyncUtilTimeout: 15_000 });
@@ -39,7 +39,10 @@ afterEach(closeApp);
 
 /** Starts the app from what the phone has stored, closing it first if it runs. */
 export async function openApp(whileClosed) {
+  // An app leaves the front before the user or the system ends it.
+  await setAppState('background');
   closeApp();
+  phone.appState = 'active';
   whileClosed?.();
   running = render(<App />);
   await act(async () => {});
