@@ -24,6 +24,7 @@ export const documents = [
   }),
   stop('Page review', photographing('Add photo'), 'Page 1 of 1', {
     route: 'AddPages',
+    makesContent: true,
     leave: ['Remove', 'Back'],
   }),
 ];

@@ -5,6 +5,8 @@
 //   route  its name in src/navigation, if it is a screen and not a sheet or a state
 //   leave  the way back, when it is not the Back button
 //   then   the stops that are reached from it
+//
+// With `makesContent`, opening it shrinks a photo, so it is no cached screen.
 import { openTab, see } from '../support/steps.js';
 
 export const stop = (name, open, shows, rest) => ({
@@ -43,7 +45,7 @@ export async function take(phone, steps) {
 }
 
 // A dialog's button is the last of its name; a list's newest record is the first.
-function front({ page }, name) {
+export function front({ page }, name) {
   const isExact = typeof name === 'string';
   const buttons = page.getByRole('button', { name, exact: isExact });
   return isExact ? buttons.last() : buttons.first();
