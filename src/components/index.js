@@ -36,6 +36,7 @@ export { default as Page } from './page/Page';
 export { default as Scroller } from './page/Scroller';
 export { default as Sheet } from './page/Sheet';
 export { default as TabBar } from './page/TabBar';
+export { default as useKeyboardHeight } from './page/useKeyboardHeight';
 export { default as WelcomePage } from './page/WelcomePage';
 export { default as Highlight } from './text/Highlight';
 export { default as SectionTitle } from './text/SectionTitle';

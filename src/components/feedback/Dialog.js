@@ -1,13 +1,8 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space, tones } from '../../theme';
+import AboveKeyboard from '../page/AboveKeyboard';
+import { WHOLE_SCREEN } from '../page/wholeScreen';
 import Text from '../text/Text';
 
 export default function Dialog({
@@ -24,11 +19,10 @@ export default function Dialog({
       aria-label={title}
       // iOS drops a dialog that opens while the last one is still fading.
       animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
-      statusBarTranslucent
-      navigationBarTranslucent
+      {...WHOLE_SCREEN}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={styles.scrim}>
         <View
           style={[
             styles.dialog,
@@ -49,7 +43,7 @@ export default function Dialog({
           </ScrollView>
           <View style={styles.footer}>{footer}</View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect } from 'react';
 import { Modal } from 'react-native';
 import { create } from 'zustand';
+import { WHOLE_SCREEN } from './wholeScreen';
 
 const Covered = createContext(false);
 
@@ -9,7 +10,9 @@ const useCovers = create(() => ({ open: 0 }));
 
 const count = by => useCovers.setState(({ open }) => ({ open: open + by }));
 
-export const useIsCovered = () => useCovers(({ open }) => open > 0);
+export const isCovered = () => useCovers.getState().open > 0;
+
+export const useIsCovered = () => useCovers(isCovered);
 
 // Slides over the whole screen. One inside another shares its modal, since iOS
 // leaves the outer one stuck on screen when two close together.
@@ -29,8 +32,7 @@ export default function Cover({ label, onClose, children }) {
       visible={visible}
       aria-label={label}
       animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
+      {...WHOLE_SCREEN}
       onRequestClose={onClose}
     >
       <Covered value>{children}</Covered>

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, hairline, space } from '../../theme';
+import AboveKeyboard from './AboveKeyboard';
 
 // Keeps a screen and its footer clear of the keyboard and the home bar. The
 // inset lies outside the avoiding view, so it leaves no gap over the keyboard.
@@ -21,12 +22,12 @@ export default function Frame({
         !aboveTabBar && { paddingBottom: bottom },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <AboveKeyboard style={styles.frame}>
         <View style={styles.frame}>{children}</View>
         {!!footer && (
           <View style={[styles.footer, styles.footed]}>{footer}</View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { space } from '../../theme';
+import { isCovered } from './Cover';
 import usePullToRefresh from './usePullToRefresh';
 
 // Room for a field's label above it and its error below.
@@ -29,12 +30,17 @@ export default function Scroller({ query, flush, children, ...props }) {
     });
   }, []);
 
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () =>
-      reveal(TextInput.State.currentlyFocusedInput()),
-    );
-    return () => listener.remove();
+  const revealFocused = useCallback(() => {
+    // A field in a sheet is measured from the sheet's top, not from this page's.
+    if (!isCovered()) {
+      reveal(TextInput.State.currentlyFocusedInput());
+    }
   }, [reveal]);
+
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', revealFocused);
+    return () => listener.remove();
+  }, [revealFocused]);
 
   return (
     <ScrollView
@@ -51,7 +57,7 @@ export default function Scroller({ query, flush, children, ...props }) {
         sight.current.height = nativeEvent.layout.height;
         // Android makes room only after it has announced the keyboard.
         if (Keyboard.isVisible()) {
-          reveal(TextInput.State.currentlyFocusedInput());
+          revealFocused();
         }
       }}
       {...props}
