@@ -88,6 +88,13 @@ describe('Android', () => {
     expect(read(source)).toContain('class RNScreensFragmentFactory');
   });
 
+  test('does not restart when a hand scanner connects', () => {
+    const [handled] = captures(manifest, /configChanges="(.*)"/g);
+    expect(handled.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   test('keeps its data out of backups and transfers', () => {
     expect(manifest).toContain('android:allowBackup="false"');
     const [rules] = captures(manifest, /dataExtractionRules="@(.*)"/g);

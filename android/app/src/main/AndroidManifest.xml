@@ -24,10 +24,11 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${allowPlainHttp}"
       android:supportsRtl="true">
+      <!-- A hand scanner that connects or sleeps changes keyboard and navigation. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">

@@ -35,6 +35,7 @@ export default function HandScanner({ onRead, autoFocus }) {
 }
 
 const styles = StyleSheet.create({
+  // It must take touches: iOS may refuse the focus to a field that does not.
   unseen: {
     position: 'absolute',
     top: 0,
@@ -42,6 +43,5 @@ const styles = StyleSheet.create({
     height: 1,
     padding: 0,
     opacity: 0,
-    pointerEvents: 'none',
   },
 });
