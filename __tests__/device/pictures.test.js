@@ -2,7 +2,9 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { choosePhoto, takePhoto } from '../../src/device/camera';
+import { fileUri } from '../../src/device/files';
 import { shrinkPicture } from '../../src/device/pictures';
+import { pageFrom, turned } from '../../src/store/trays';
 import { offerPhotos, phone, refuse } from '../support/phone';
 import { samplePage, samplePhoto } from '../support/samplePictures';
 
@@ -63,6 +65,26 @@ describe.each(['android', 'ios'])('pictures on %s', os => {
       'white',
     ]);
   });
+
+  test.each([
+    [2400, 1800],
+    [800, 600],
+  ])(
+    'a sideways photo of %i by %i turns from where it was shown',
+    async (width, height) => {
+      offerPhotos(
+        await samplePage({ width, height })
+          .withMetadata({ orientation: 6 })
+          .jpeg()
+          .toBuffer(),
+      );
+      const page = await turned(await pageFrom(await takePhoto()));
+      expect(
+        await cornerColours(fileURLToPath(await fileUri(page.file))),
+      ).toEqual(['white', 'white', 'white', 'red']);
+      expect(fs.readdirSync(`${phone.container}/Caches`)).toEqual([]);
+    },
+  );
 
   test('a see-through screenshot lands on white and leaves no working files', async () => {
     const screenshot = await samplePage({

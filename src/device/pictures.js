@@ -5,6 +5,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import UPNG from 'upng-js';
 import { JPEG_QUALITY, MAX_PICTURE_PX } from '../../rules/limits';
 import { STORAGE_FULL, UNREADABLE_PICTURE } from './common/sentences';
@@ -33,6 +34,17 @@ const resize = (uri, { side, format, rotation = 0 }) =>
 
 const compress = (uri, rotation) =>
   resize(uri, { side: MAX_PICTURE_PX, format: 'JPEG', rotation });
+
+/** On iOS a rotation replaces the picture's own orientation, so that is applied first. */
+async function compressUpright(uri, rotation) {
+  if (!rotation || Platform.OS !== 'ios') {
+    return compress(uri, rotation);
+  }
+  const upright = await resize(uri, { side: MAX_PICTURE_PX, format: 'PNG' });
+  return compress(upright.uri, rotation).finally(() =>
+    removePath(upright.path),
+  );
+}
 
 /** The upright picture as RGBA, by way of a PNG, which loses nothing. */
 async function readPixels(uri, side) {
@@ -68,7 +80,9 @@ export async function shrinkPicture(source, { rotation = 0 } = {}) {
     throw new Error(STORAGE_FULL);
   }
   try {
-    const shrink = (await isSeeThrough(source)) ? compressOnWhite : compress;
+    const shrink = (await isSeeThrough(source))
+      ? compressOnWhite
+      : compressUpright;
     const { uri, size, width, height } = await shrink(source, rotation);
     return { uri, size, width, height };
   } catch (cause) {

@@ -23,7 +23,8 @@ async function compressed(uri, rotation) {
 
 export async function pageFrom(photo) {
   const page = await compressed(photo.uri, 0);
-  const original = newPendingFile('original');
+  // Whatever its format: iOS reads a picture's orientation only under such a name.
+  const original = newPendingFile('original.jpg');
   await keepFile(original, photo.uri);
   return { ...page, original };
 }

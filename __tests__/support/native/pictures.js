@@ -61,14 +61,29 @@ function openBitmap(bytes) {
   return sharp(pixels, { raw: { width, height, channels: 3 } }).flop();
 }
 
-async function openUpright(source) {
+/**
+ * Android skips the EXIF orientation when it is given a plain path. iOS loads a
+ * .jpg or .png with its orientation, which a rotation then replaces; any other
+ * file is turned upright only by being scaled down.
+ */
+async function heedsExif(source, bytes, { side, rotation }) {
+  if (onAndroid()) {
+    return source.startsWith('file://');
+  }
+  if (/\.(jpg|png)$/.test(source)) {
+    return !rotation;
+  }
+  const { width, height } = await sharp(bytes).metadata();
+  return Math.max(width, height) > side;
+}
+
+async function openPicture(source, change) {
   const isUri = source.startsWith('file://');
   const bytes = fs.readFileSync(isUri ? fileURLToPath(source) : source);
   const isBitmap = bytes.toString('latin1', 0, 2) === 'BM';
-  // Android skips the EXIF orientation when it is given a plain path.
   const picture = isBitmap
     ? openBitmap(bytes)
-    : sharp(bytes, { autoOrient: isUri || !onAndroid() });
+    : sharp(bytes, { autoOrient: await heedsExif(source, bytes, change) });
   const { data, info } = await picture
     .toColourspace('srgb')
     .raw()
@@ -92,7 +107,7 @@ export const imageResizer = {
     if (state.diskFull) {
       throw new Error('write failed: ENOSPC (No space left on device)');
     }
-    const picture = (await openUpright(source))
+    const picture = (await openPicture(source, { side: width, rotation }))
       .rotate(rotation)
       .resize(width, height, {
         fit: 'inside',
