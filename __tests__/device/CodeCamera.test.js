@@ -54,15 +54,21 @@ test('failures arrive as sentences', async () => {
   ]);
 });
 
-test.each([
-  ['reports a camera that never appears', false, 1],
-  ['waits for a camera that is listed late', true, 0],
-])('it %s', (_, appears, errors) => {
-  jest.useFakeTimers();
+test('it reports a phone that has no camera', () => {
   phone.hasCamera = false;
   render(camera());
-  phone.hasCamera = appears;
-  screen.rerender(camera());
+  expect(onError).toHaveBeenCalledWith(expect.stringContaining('No camera'));
+});
+
+test('an Android app that starts at the scanner waits for the list of cameras', () => {
+  jest.useFakeTimers();
+  jest.replaceProperty(global, '__BUNDLE_START_TIME__', performance.now());
+  phone.os = 'android';
+  phone.hasCamera = false;
+  render(camera());
+  phone.hasCamera = true;
   act(() => jest.runOnlyPendingTimers());
-  expect(onError).toHaveBeenCalledTimes(errors);
+  jest.restoreAllMocks();
+  expect(onError).not.toHaveBeenCalled();
+  expect(phone.scanner).toBeTruthy();
 });

@@ -79,6 +79,8 @@ global.XMLHttpRequest =
   require('react-native/Libraries/Network/XMLHttpRequest').default;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
 global.navigator = { product: 'ReactNative' };
+// Metro notes when the app started. Here that is long ago.
+global.__BUNDLE_START_TIME__ = -Infinity;
 
 beforeEach(resetState);
 afterEach(() => expect(mockState.modalsOverlapped).toBe(false));

@@ -1,68 +1,25 @@
-import { useEffect, useEffectEvent } from 'react';
+/* global __BUNDLE_START_TIME__ */
+import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
-import {
-  Camera,
-  useCameraDevice,
-  useCodeScanner,
-} from 'react-native-vision-camera';
-import { LIVE_SYMBOLOGIES } from '../../rules/serials/symbologies';
-import { CAMERA_DENIED, CAMERA_FAILED, NO_CAMERA } from './common/sentences';
-import { useInFront } from './native/useInFront';
+import LiveCamera from './native/LiveCamera';
 
-// A Pro iPhone's main lens cannot focus close up. Given both, iOS switches by itself.
-// Android would settle on the ultra-wide lens, which often cannot focus at all.
-const IPHONE_LENSES = {
-  physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera'],
-};
+// On Android the library lists the cameras once, at its first use. A list made
+// in the app's first moments is empty, and stays so until the next start.
+const CAMERAS_READY_MS = 3000;
 
-// Android lists its cameras a moment after the app starts.
-const CAMERA_LIST_MS = 2000;
+const timeLeft = () =>
+  Platform.OS === 'android'
+    ? __BUNDLE_START_TIME__ + CAMERAS_READY_MS - performance.now()
+    : 0;
 
-const toCode = ({ value, type }) => ({
-  value,
-  symbology: type === 'upce' ? 'upc-e' : type,
-});
-
-export default function CodeCamera({ active, torch, onCodes, onError, style }) {
-  const device = useCameraDevice(
-    'back',
-    Platform.OS === 'ios' ? IPHONE_LENSES : undefined,
-  );
-  const running = useInFront() && active;
-  const codeScanner = useCodeScanner({
-    codeTypes: LIVE_SYMBOLOGIES,
-    onCodeScanned(found) {
-      const codes = found.filter(code => code.value).map(toCode);
-      if (running && codes.length > 0) {
-        onCodes(codes);
-      }
-    },
-  });
-
-  const reportNoCamera = useEffectEvent(() => onError(NO_CAMERA));
+export default function CodeCamera(props) {
+  const [ready, setReady] = useState(() => timeLeft() <= 0);
   useEffect(() => {
-    if (!device) {
-      const timer = setTimeout(() => reportNoCamera(), CAMERA_LIST_MS);
+    if (!ready) {
+      const timer = setTimeout(() => setReady(true), timeLeft());
       return () => clearTimeout(timer);
     }
-  }, [device]);
+  }, [ready]);
 
-  if (!device) {
-    return <View style={style} />;
-  }
-  return (
-    <Camera
-      style={style}
-      device={device}
-      zoom={device.neutralZoom}
-      isActive={running}
-      torch={torch && running && device.hasTorch ? 'on' : 'off'}
-      codeScanner={codeScanner}
-      // The default surface does not slide or clip with the screen around it.
-      androidPreviewViewType="texture-view"
-      onError={({ code }) =>
-        onError(code.startsWith('permission/') ? CAMERA_DENIED : CAMERA_FAILED)
-      }
-    />
-  );
+  return ready ? <LiveCamera {...props} /> : <View style={props.style} />;
 }
