@@ -29,10 +29,10 @@ const PICTURES = {
   'staff-review': 'admin: Needs review',
 };
 const OVERVIEW = [
-  'staff-register',
   'staff-search',
-  'agent-receipts',
+  'staff-register',
   'agent-receipt',
+  'agent-page-review',
 ];
 
 const PHONE = { width: 520, height: 1125 };
