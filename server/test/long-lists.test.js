@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MOST_COUNTED_MATCHES } from '../../rules/limits.js';
 import { now } from '../clock.js';
-import { MOST_READ_IN_TURN, SHORT_TEXT_REACH } from '../db/search.js';
+import { MOST_READ_IN_TURN } from '../db/search.js';
 import { sampleSerial } from '../samples/serials.js';
 import { plantReceipt, RECEIPT } from './support/builders.js';
 import { ok, openWarehouse } from './support/warehouse.js';
@@ -93,5 +93,9 @@ test('matches are counted in both tabs, up to a limit', async () => {
   });
 });
 
-test(`two characters are sought in the newest ${SHORT_TEXT_REACH} only`, () =>
-  assertFinds(agent, { q: 'qx' }, [shipped]));
+test('two characters are found however old or common they are', async () => {
+  await assertFinds(agent, { q: 'qx' }, [shipped, oldest]);
+  await assertFinds(admin, { q: 'qx', order: 'oldest' }, [oldest, shipped]);
+  const { items } = await listed(agent, { q: '1z', limit: 200 });
+  assert.equal(items.length, 200);
+});
