@@ -3,6 +3,7 @@ import IconButton from '../controls/IconButton';
 import Cover from './Cover';
 import Frame from './Frame';
 import TitleBand from './TitleBand';
+import WaitingChip from './WaitingChip';
 
 // A page that slides over the whole screen. Mount it to open it. Another Cover,
 // such as the scanner, is shown `instead` of it and not on top.
@@ -21,6 +22,7 @@ export default function Sheet({ title, footer, instead, onClose, children }) {
                 onPress={onClose}
               />
             }
+            right={<WaitingChip />}
           />
           {children}
         </Frame>
