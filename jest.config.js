@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const shippedUntranspiled = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -19,5 +21,7 @@ module.exports = {
     `node_modules/(?!(${shippedUntranspiled.join('|')})/)`,
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  // The default leaves a core idle, which on two cores doubles the time.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
 };

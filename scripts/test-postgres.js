@@ -24,7 +24,13 @@ function runTests(databaseUrl) {
     .map(file => path.join(TESTS, file));
   const { status } = spawnSync(
     process.execPath,
-    ['--test', '--test-reporter=spec', ...(named.length > 0 ? named : all)],
+    [
+      '--test',
+      '--test-force-exit',
+      '--test-reporter=spec',
+      '--test-concurrency=3',
+      ...(named.length > 0 ? named : all),
+    ],
     { stdio: 'inherit', env: { ...process.env, DATABASE_URL: databaseUrl } },
   );
   return status ?? 1;

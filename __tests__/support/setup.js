@@ -12,6 +12,7 @@ import { signatureWebView as mockWebView } from './native/signatureWebView';
 import { removeAllFiles, resetState, state as mockState } from './native/state';
 import * as mockStores from './native/stores';
 import * as mockSystem from './native/system';
+import { stopTimers } from './native/timers';
 import { visionCamera as mockVisionCamera } from './native/visionCamera';
 
 const mockDefault = value => ({ __esModule: true, default: value });
@@ -87,4 +88,5 @@ afterEach(() => expect(mockState.modalsOverlapped).toBe(false));
 afterAll(() => {
   dropRequests();
   removeAllFiles();
+  stopTimers();
 });
