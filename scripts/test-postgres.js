@@ -15,12 +15,15 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const TESTS = fileURLToPath(new URL('../server/test', import.meta.url));
+const WITHOUT_DATABASE = ['blur.test.js', 'pictures.test.js'];
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 function runTests(databaseUrl) {
   const named = process.argv.slice(2);
   const all = readdirSync(TESTS, { recursive: true })
-    .filter(file => file.endsWith('.test.js'))
+    .filter(
+      file => file.endsWith('.test.js') && !WITHOUT_DATABASE.includes(file),
+    )
     .map(file => path.join(TESTS, file));
   const { status } = spawnSync(
     process.execPath,
