@@ -99,3 +99,14 @@ test(
     }
   },
 );
+
+test('a toast lets taps through to the buttons under it', async t => {
+  const phone = await (await startWarehouse(t)).openPhone();
+  await tap(phone, 'Forgot password?');
+  await fill(phone, { Email: 'nobody@example.com' });
+  await tap(phone, 'Send link');
+  const takesTaps = await shown(phone, 'a link is on its way').evaluate(
+    words => getComputedStyle(words).pointerEvents === 'auto',
+  );
+  assert.equal(takesTaps, false);
+});

@@ -17,6 +17,11 @@ export async function preparePreview(options) {
     const server = await startStandIn({ ...options, ...settings });
     const phones = [];
     t.after(async () => {
+      for (const { page } of t.passed ? [] : phones) {
+        t.diagnostic(
+          `On screen:\n${await page.locator('body').ariaSnapshot()}`,
+        );
+      }
       await Promise.all(phones.map(phone => phone.close()));
       await server.close();
       assert.deepEqual(

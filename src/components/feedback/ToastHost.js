@@ -34,6 +34,8 @@ const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   toast: {
     ...shadows.floating,
+    // In a browser, the library's container would give them back to its child.
+    pointerEvents: 'none',
     width: '94%',
     maxWidth: 420,
     borderLeftWidth: 6,
