@@ -19,3 +19,15 @@ body {
   display: flex;
   height: 100%;
 }
+
+/*
+ * A screen behind another is hidden but keeps its size, as on a phone. With no
+ * size, its list would mount every row and lose its place.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+}
+
+#root [aria-hidden='true'] :is(main, nav) {
+  visibility: hidden;
+}

@@ -37,6 +37,27 @@ export const see = (phone, text) => shown(phone, text).first().waitFor();
 export const gone = (phone, text) =>
   shown(phone, text).first().waitFor({ state: 'detached' });
 
+const MOST_SCROLLS = 60;
+
+// Runs in the page. A wheel would scroll on while the list is still drawing.
+async function scrollOn() {
+  let list = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+  while (list && getComputedStyle(list).overflowY !== 'auto') {
+    list = list.parentElement;
+  }
+  list?.scrollBy(0, innerHeight / 3);
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
+
+/** Scrolls down the list in front until it has mounted this button. */
+export async function scrollTo(phone, name) {
+  let left = MOST_SCROLLS;
+  while (left-- && !(await button(phone, name).count())) {
+    await phone.page.evaluate(scrollOn);
+  }
+}
+
 export async function signIn(phone, { email, password }) {
   await fill(phone, { Email: email, Password: password });
   await tap(phone, 'Sign in');

@@ -1,5 +1,5 @@
 import { SAMPLE_AGENTS } from '../../server/demo/accounts.js';
-import { choosing, searching } from './moves.js';
+import { choosing, farDown, searching } from './moves.js';
 import { account, documents } from './shared.js';
 import { screen, sheet, stop, tab } from './walk.js';
 
@@ -36,7 +36,7 @@ export const agent = {
     tab(
       'Invoices',
       'Open amount',
-      screen('InvoiceDetail', 'Invoice', /^INV.*Paid/, 'Lines'),
+      screen('InvoiceDetail', 'Invoice', farDown(/^INV.*Paid/), 'Lines'),
     ),
     tab('Account', 'Agent code', ...account),
   ],

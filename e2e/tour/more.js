@@ -1,6 +1,6 @@
 // What the staff reach from the More tab.
 import { signOnPad } from '../support/steps.js';
-import { scrollingTo, typing } from './moves.js';
+import { farDown, typing } from './moves.js';
 import { account } from './shared.js';
 import { dialog, screen, state, stop, tab } from './walk.js';
 
@@ -12,7 +12,7 @@ const receipts = screen(
   screen(
     'ReceiptDetail',
     'Receipt',
-    scrollingTo(/^WR\d+ Located .*A100/),
+    farDown(/^WR\d+ Located .*A100/),
     'Consignee',
     screen('EditReceipt', 'Edit receipt', 'Edit details', 'Weight (lb)'),
     screen('ReassignReceipt', 'Reassign', /^Reassign to/, 'New agent'),

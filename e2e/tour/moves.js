@@ -1,6 +1,6 @@
 // The steps of the tour that are more than a tap on a button.
 import { samplePage } from '../../server/samples/pictures.js';
-import { button, fill, see, tap } from '../support/steps.js';
+import { button, fill, scrollTo, see, tap } from '../support/steps.js';
 
 export const typing = fields => phone => fill(phone, fields);
 
@@ -22,17 +22,5 @@ export const lookingAway = phone => phone.showBarcodes();
 export const photographing = name => async phone =>
   phone.givePhoto(button(phone, name), await samplePage());
 
-const MOST_SCROLLS = 40;
-
 /** Taps a record that lies too far down its list to be mounted at first. */
-export const scrollingTo =
-  name =>
-  async ({ page }) => {
-    const record = page.getByRole('button', { name }).first();
-    await page.mouse.move(160, 400);
-    for (let left = MOST_SCROLLS; left && !(await record.count()); left--) {
-      await page.mouse.wheel(0, 400);
-      await page.evaluate(() => new Promise(requestAnimationFrame));
-    }
-    await record.tap();
-  };
+export const farDown = name => [phone => scrollTo(phone, name), name];
