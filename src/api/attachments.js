@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { useInSight } from '../store/inSight';
 import { enqueue } from '../store/queue/enqueue';
 import { useOwnActions } from '../store/queue/hooks';
 import { actionsBy } from '../store/queue/order';
@@ -112,7 +112,7 @@ export function usePictures(parentType, { id, attachments }) {
 
 /** The server examines a picture after the upload, so ask again for a while. */
 export function useExaminations(parentType, parentId, pictures) {
-  const inFront = useIsFocused();
+  const inSight = useInSight();
   const awaited = pictures
     .filter(picture => picture.blurry === null)
     .map(picture => picture.id)
@@ -122,10 +122,10 @@ export function useExaminations(parentType, parentId, pictures) {
     const queryKey = recordKey(parentType, parentId);
     const check = () =>
       queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    const delays = awaited && inFront ? EXAMINATION_CHECKS_MS : [];
+    const delays = awaited && inSight ? EXAMINATION_CHECKS_MS : [];
     const timers = delays.map(delay => setTimeout(check, delay));
     return () => timers.forEach(clearTimeout);
-  }, [parentType, parentId, awaited, inFront]);
+  }, [parentType, parentId, awaited, inSight]);
 }
 
 /** Adds an accepted upload to its cached record, which may next open offline. */

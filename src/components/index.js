@@ -28,6 +28,7 @@ export { default as Field } from './forms/Field';
 export { default as FieldRow } from './forms/FieldRow';
 export { default as FormError } from './forms/FormError';
 export { default as FormPage } from './forms/FormPage';
+export { default as BelowTheFold } from './page/BelowTheFold';
 export { default as Cover, useIsCovered } from './page/Cover';
 export { default as DarkHeader } from './page/DarkHeader';
 export { default as Frame } from './page/Frame';

@@ -4,6 +4,7 @@ import {
   ScreenClosing,
   useClosingSignal,
 } from '../screens/shared/saving/closing';
+import { SightProvider } from '../store/inSight';
 
 /** A screen that crashes offers a way back, and the rest of the app lives on. */
 function ScreenGuard({ navigation, children }) {
@@ -12,7 +13,9 @@ function ScreenGuard({ navigation, children }) {
       FallbackComponent={CrashScreen}
       onReset={() => navigation.canGoBack() && navigation.goBack()}
     >
-      <ScreenClosing value={useClosingSignal()}>{children}</ScreenClosing>
+      <ScreenClosing value={useClosingSignal()}>
+        <SightProvider>{children}</SightProvider>
+      </ScreenClosing>
     </ErrorBoundary>
   );
 }

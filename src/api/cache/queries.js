@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useInSight } from '../../store/inSight';
 import { listWithEffects, withEffects } from '../../store/queue/effects';
 import { useEffectsSince } from '../../store/queue/hooks';
 import { noteAsking, queryClient } from './index';
@@ -24,7 +24,7 @@ function refetchInterval({ state: { data } }) {
 
 /** A screen fetches when it comes to the front, and not while it is behind. */
 export const useScreenQuery = options =>
-  useQuery({ subscribed: useIsFocused(), ...options });
+  useQuery({ subscribed: useInSight(), ...options });
 
 /** What Page and List need of a query, with `data` in place of the server's. */
 const showing = (query, data, dataUpdatedAt = query.dataUpdatedAt) => ({
@@ -126,7 +126,7 @@ export function useList({
   const query = useInfiniteQuery({
     ...(q ? listQuery(type, url, params) : unsearched),
     refetchInterval,
-    subscribed: useIsFocused(),
+    subscribed: useInSight(),
     ...(q && { ...PASSING, placeholderData: keepPreviousData }),
   });
   const cached =

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef } from 'react';
+import { memo, use, useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import TextField from '../fields/TextField';
@@ -6,12 +6,7 @@ import { Reveal } from '../page/Scroller';
 
 // Binds any control that takes `value`, `onChange` and `error` to the form.
 // `affects` names another value whose error this one's change can mend.
-export default function Field({
-  name,
-  affects,
-  as: Control = TextField,
-  ...props
-}) {
+function Field({ name, affects, as: Control = TextField, ...props }) {
   const {
     field: { ref: register, value, onChange, onBlur },
     fieldState: { error },
@@ -44,3 +39,6 @@ export default function Field({
     </View>
   );
 }
+
+// A form is drawn again as it becomes ready, and whenever its record changes.
+export default memo(Field);

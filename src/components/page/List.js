@@ -11,6 +11,11 @@ import usePullToRefresh from './usePullToRefresh';
 // Otherwise a row added at the top stays out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
+// As on a phone; a browser's default is twice this.
+const DRAWN_AHEAD = 250;
+// A screenful at once. By default the first rows are drawn and measured in twos.
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 // A row is drawn again only when its item or `renderItem` is another one, so a
 // long list gives a memoised `renderItem`.
 export default function List({
@@ -56,6 +61,8 @@ export default function List({
         ListFooterComponent={
           <View style={styles.item}>{!!hasNextPage && more}</View>
         }
+        drawDistance={DRAWN_AHEAD}
+        overrideProps={FIRST_ROWS}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useOffline } from '../connection';
+import { useInSight } from '../inSight';
 import { serverId } from '../queue/aliases';
 import { useQueue } from '../queue/state';
 import { receiptsIn, receiptWithTrackings, trackingsIn } from './searches';
@@ -8,9 +8,9 @@ import { phoneCatalogue, useLookupIndex } from './state';
 
 /** Changes whenever the phone's answers may have. A screen behind others stays put. */
 export function usePhoneChanges() {
-  const inFront = useIsFocused();
-  const index = useLookupIndex(state => inFront && state);
-  const actions = useQueue(state => inFront && state.actions);
+  const inSight = useInSight();
+  const index = useLookupIndex(state => inSight && state);
+  const actions = useQueue(state => inSight && state.actions);
   return useMemo(() => ({ index, actions }), [index, actions]);
 }
 

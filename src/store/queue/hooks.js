@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useInSight } from '../inSight';
 import { currentUser, useUser } from '../session';
 import { actionsSince, effectsSince } from './effects';
 import { actionsBy } from './order';
@@ -13,9 +13,9 @@ export function useOwnActions() {
 }
 
 /** A screen behind others keeps what it last saw, so a scan redraws one screen only. */
-function useQueueInFront(field) {
-  const inFront = useIsFocused();
-  const current = useQueue(state => (inFront ? state[field] : null));
+function useQueueInSight(field) {
+  const inSight = useInSight();
+  const current = useQueue(state => (inSight ? state[field] : null));
   const [seen, setSeen] = useState(() => useQueue.getState()[field]);
   if (current && current !== seen) {
     setSeen(current);
@@ -24,8 +24,8 @@ function useQueueInFront(field) {
 }
 
 function useOwnQueue() {
-  const actions = useQueueInFront('actions');
-  const accepted = useQueueInFront('accepted');
+  const actions = useQueueInSight('actions');
+  const accepted = useQueueInSight('accepted');
   const user = useUser();
   return useMemo(
     () => ({

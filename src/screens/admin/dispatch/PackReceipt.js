@@ -1,8 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
+import { useCallback } from 'react';
 import { packReceipts, useDispatches } from '../../../api/dispatches';
 import { receiptName, useReceipt } from '../../../api/receipts';
 import { Button, List, Page, SectionTitle } from '../../../components';
+import { useLatest } from '../../../utils/useLatest';
 import ReceiptCard from '../../shared/receipts/ReceiptCard';
 import { useWrite } from '../../shared/saving/useWrite';
 import DispatchCard from './DispatchCard';
@@ -20,12 +22,18 @@ export default function PackReceipt({ route, navigation }) {
   const { write } = useWrite();
   const add = () => navigation.navigate('NewDispatch', { toChoose: true });
 
-  async function pack(receipt, dispatch) {
-    const done = `${receiptName(receipt)} packed`;
-    if (await write(packReceipts(dispatch, [receipt]), done)) {
+  const packInto = useLatest(async dispatch => {
+    const done = `${receiptName(query.data)} packed`;
+    if (await write(packReceipts(dispatch, [query.data]), done)) {
       navigation.replace('DispatchDetail', { id: dispatch.id });
     }
-  }
+  });
+  const renderItem = useCallback(
+    dispatch => (
+      <DispatchCard dispatch={dispatch} onPress={() => packInto(dispatch)} />
+    ),
+    [packInto],
+  );
 
   return (
     <Page
@@ -48,12 +56,7 @@ export default function PackReceipt({ route, navigation }) {
             </>
           }
           empty={NONE_OPEN}
-          renderItem={dispatch => (
-            <DispatchCard
-              dispatch={dispatch}
-              onPress={() => pack(receipt, dispatch)}
-            />
-          )}
+          renderItem={renderItem}
         />
       )}
     </Page>

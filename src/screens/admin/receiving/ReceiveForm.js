@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
 import { isCorrection } from '../../../../rules/statuses';
 import { receiptName } from '../../../api/receipts';
-import { Card, Choice, Field, FormPage } from '../../../components';
+import {
+  BelowTheFold,
+  Card,
+  Choice,
+  Field,
+  FormPage,
+} from '../../../components';
 import ReceiptCard from '../../shared/receipts/ReceiptCard';
 import CorrectionNote from '../handover/CorrectionNote';
 import HandOverFields from '../handover/HandOverFields';
@@ -47,26 +53,28 @@ export default function ReceiveForm({ chosen, trackingIds }) {
     >
       {hasMoved && <ReceiptCard receipt={receipt} />}
       <CargoFields receipt={receipt} />
-      <Card>
-        <Field
-          name="status"
-          label="Status"
-          as={Choice}
-          options={STATUSES}
-          hint={MEANING[status]}
-        />
-      </Card>
-      {receives && receipt && isCorrection(receipt.status, status) && (
-        <CorrectionNote receipt={receipt} status={status} />
-      )}
-      {receives && (
-        <HandOverFields
-          signerLabel="Dropped off by"
-          withEmail={agentId !== UNKNOWN_AGENT.id}
-        >
-          <SameDropOff />
-        </HandOverFields>
-      )}
+      <BelowTheFold>
+        <Card>
+          <Field
+            name="status"
+            label="Status"
+            as={Choice}
+            options={STATUSES}
+            hint={MEANING[status]}
+          />
+        </Card>
+        {receives && receipt && isCorrection(receipt.status, status) && (
+          <CorrectionNote receipt={receipt} status={status} />
+        )}
+        {receives && (
+          <HandOverFields
+            signerLabel="Dropped off by"
+            withEmail={agentId !== UNKNOWN_AGENT.id}
+          >
+            <SameDropOff />
+          </HandOverFields>
+        )}
+      </BelowTheFold>
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { UNKNOWN_AGENT } from '../../../../rules/schemas/agents';
 import { isWhole, receiptName, useReceipt } from '../../../api/receipts';
-import { Notice, Page } from '../../../components';
+import { BelowTheFold, Notice, Page } from '../../../components';
 import { useIsAdmin } from '../../../store/session';
 import Documents from '../documents/Documents';
 import History from './History';
@@ -45,8 +45,10 @@ export default function ReceiptDetail({ navigation, route }) {
           {!isWhole(receipt) && !!query.error && (
             <Notice message="The instruction and the full history are not on this phone yet." />
           )}
-          <History movements={historyOf(receipt)} />
-          {isAdmin && <ReceiptActions receipt={receipt} />}
+          <BelowTheFold>
+            <History movements={historyOf(receipt)} />
+            {isAdmin && <ReceiptActions receipt={receipt} />}
+          </BelowTheFold>
         </>
       )}
     </Page>
