@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { idTaken } from '../http/refusals/general.js';
+import { newId } from '../ids.js';
 
 const FIRST_NUMBER = 1001;
 
@@ -7,7 +7,7 @@ const FIRST_NUMBER = 1001;
 export async function insertRecord(trx, table, values) {
   const row = await trx
     .insertInto(table)
-    .values({ ...values, id: values.id ?? randomUUID() })
+    .values({ ...values, id: values.id ?? newId() })
     .onConflict(conflict => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirst();

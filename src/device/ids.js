@@ -1,5 +1,6 @@
 // Hermes has no crypto.getRandomValues, so this import must come before uuid.
 import 'react-native-get-random-values';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-export const newId = () => v4();
+// Ids that follow the clock keep the server's indexes compact.
+export const newId = () => v7();

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { happenedAt, now } from '../../clock.js';
 import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { idTaken } from '../../http/refusals/general.js';
+import { newId } from '../../ids.js';
 import { queueEmail } from '../email-requests/queue.js';
 
 // prettier-ignore
@@ -32,7 +32,7 @@ export const isRecorded = async (db, id) =>
 // ({ template, agentId }), also queues that email. A receipt's status changes
 // only through changeStatus, which calls this.
 export async function recordMovement(trx, user, { email, ...movement }) {
-  const id = movement.id ?? randomUUID();
+  const id = movement.id ?? newId();
   const [inserted] = await insertMovement(trx, {
     ...movement,
     id,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   alreadyRegistered,
   namesTwoBoxes,
@@ -10,6 +9,7 @@ import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { idTaken } from '../../http/refusals/general.js';
 import { twoBoxes } from '../../http/refusals/trackings.js';
 import { withStatus } from '../../http/write.js';
+import { newId } from '../../ids.js';
 import { recordMovement } from '../movements/record.js';
 import { changeTracking, lockTracking, updateTracking } from './change.js';
 import { lockKeys } from '../../db/locks.js';
@@ -51,7 +51,7 @@ export async function registerTracking(trx, user, input) {
 
   const scan = {
     ...input,
-    movementId: input.movementId ?? randomUUID(),
+    movementId: input.movementId ?? newId(),
     numbers,
     holders,
   };
@@ -65,7 +65,7 @@ async function createTracking(trx, user, scan) {
   const { movementId, status, numbers, holders } = scan;
   const [own] = numbers;
   const row = {
-    id: scan.id ?? randomUUID(),
+    id: scan.id ?? newId(),
     serial: own.serial,
     carrier: scan.carrier ?? own.carrier,
     checkDigit: own.checkDigit,

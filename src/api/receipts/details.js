@@ -8,12 +8,12 @@ import { receiptName, statusEffect } from './index';
 import { knownTracking, linkEffect } from '../trackings';
 
 // Nothing that handwriting confuses: no 0 or O, no 1 or I. With 32 characters,
-// every byte of the id picks among them evenly.
+// each of the id's last bytes, which are random, picks among them evenly.
 const CODE_CHARACTERS = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 const tempCodeFrom = id =>
   `NEW-${id
-    .slice(0, 8)
+    .slice(-8)
     .replace(/../g, byte => CODE_CHARACTERS[parseInt(byte, 16) % 32])}`;
 
 const linkEffects = (ids, receipt) =>
