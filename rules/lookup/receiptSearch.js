@@ -27,7 +27,8 @@ export function readReceiptSearch(text) {
     ways.push({ tempCode: number });
   }
   if (PART_OF_NUMBER.test(number)) {
-    ways.push({ number });
+    // The same receipts hold both, and an index needs three characters.
+    ways.push({ number: number.replace(/^R/, 'WR') });
   }
 
   const plain = plainText(text).replace(/\s+/g, ' ');

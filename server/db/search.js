@@ -1,14 +1,11 @@
 import { sql } from 'kysely';
 import { isPostgres } from './dialect.js';
 import { holds } from './holds.js';
-import { among } from './lists.js';
-import { paced } from './pace.js';
-import { candidatesIn, hasTrigram, trigramQuery } from './trigrams.js';
+import { candidatesFor, hasTrigram, lettersOf, likeAny } from './trigrams.js';
 
-// Up to this many, an agent's own rows are read sooner than the whole warehouse's matches.
-export const MOST_READ_IN_TURN = 8000;
-const STRETCH = 4000;
-// With this many matches, reading newest first soon fills a page.
+// Up to this many rows are read sooner than the whole warehouse's matches.
+export const MOST_READ_IN_TURN = 3000;
+// With this many matches among the newest of them, reading on fills a page.
 const PLENTY = 60;
 
 const meetsAny = (db, table, ways) => eb =>
@@ -22,89 +19,71 @@ const meetsAny = (db, table, ways) => eb =>
     ),
   );
 
-// PostgreSQL takes its trigram indexes for LIKE, when they are the quicker way.
-const likeAny = (db, table, ways) => eb =>
-  eb.or(
-    ways.map(way =>
-      eb.and(
-        indexable(way).map(([column, text]) =>
-          eb(`${table}.${column}`, 'like', trigramQuery(db, text)),
-        ),
-      ),
-    ),
-  );
+// What a trigram index can be asked about a way.
+const indexedPartOf = way =>
+  Object.entries(way)
+    .map(([column, text]) =>
+      column === 'searchText' && !hasTrigram(text)
+        ? ['letters', lettersOf(text)]
+        : [column, text],
+    )
+    .filter(([, text]) => hasTrigram(text));
 
-const indexable = way =>
-  Object.entries(way).filter(([, text]) => hasTrigram(text));
-
-function trigramsOfAny(db, ways) {
-  const ofWay = way =>
-    indexable(way)
-      .map(([, text]) => trigramQuery(db, text))
-      .join(' ');
-  return [...new Set(ways.map(way => `(${ofWay(way)})`))].join(' OR ');
-}
-
-async function stretchesOf(db, table) {
-  const { newest } = await db
-    .selectFrom(table)
-    .select(eb => eb.fn.max('seq').as('newest'))
+// The `seq` of the row that is this far from the newest, if there are so many.
+async function seqAt(place, rows, seq) {
+  const row = await rows
+    .select(seq)
+    .orderBy(seq, 'desc')
+    .limit(1)
+    .offset(place - 1)
     .executeTakeFirst();
-  const length = Math.ceil(newest / STRETCH);
-  return Array.from({ length }, (_, index) => newest - index * STRETCH);
+  return row?.seq;
 }
 
-// No index knows one or two characters. Looking for a rare pair means reading
-// every row, so that is done a stretch at a time, between other requests.
-async function byReading(db, table, query) {
-  const seq = `${table}.seq`;
-  const found = [];
-  for await (const top of paced(await stretchesOf(db, table))) {
-    const matches = await query
-      .select(seq)
-      .where(seq, '<=', top)
-      .where(seq, '>', top - STRETCH)
-      .limit(PLENTY)
-      .execute();
-    found.push(...matches.map(match => match.seq));
-    if (found.length >= PLENTY) {
-      return query;
-    }
+const namesStartOfNumber = ({ number }) => /^\D/.test(number ?? '');
+
+/*
+ * PostgreSQL's index gives every match at once, so common ones are found sooner by reading
+ * newest first. Its planner chooses well between the two, but it takes matches to be spread
+ * evenly, and numbers that start alike are neighbours. Answers null if the index is better.
+ */
+async function leftToPlanner(db, table, { rows, matches, ways, indexed }) {
+  if (!ways.some(namesStartOfNumber)) {
+    return matches.where(likeAny(db, table, indexed));
   }
-  return query.where(among(db, seq, found, 'bigint'));
+  const seq = `${table}.seq`;
+  const since = (await seqAt(MOST_READ_IN_TURN, rows, seq)) ?? 0;
+  const plenty = await seqAt(PLENTY, matches.where(seq, '>', since), seq);
+  return plenty ? matches : null;
 }
 
 /*
  * Narrows `rows`, a query on `table`, to those that meet any of `ways`, if given. A way
- * names columns and the text that each must hold. `ofOneAgent` says that the
- * rows may be few. Answers the query, and the `seq` column to order it `by`.
+ * names columns and the text that each must hold. `mayBeFew` says that a filter can have
+ * left few rows, and `agentId` that they are one agent's receipts. Answers the query,
+ * and the `seq` column to order it `by`.
  */
-export async function search(db, table, rows, { ways, ofOneAgent }) {
+export async function search(db, table, rows, { ways, mayBeFew, agentId }) {
   const seq = `${table}.seq`;
   if (!ways) {
     return { query: rows, by: seq };
   }
-  const beyondShort = rows
-    .select(seq)
-    .orderBy(seq, 'desc')
-    .limit(1)
-    .offset(MOST_READ_IN_TURN - 1);
-  const query = rows.where(meetsAny(db, table, ways));
-  const isShortList = ofOneAgent && !(await beyondShort.executeTakeFirst());
-
-  if (ways.length === 0 || isShortList) {
-    return { query, by: seq };
+  const matches = rows.where(meetsAny(db, table, ways));
+  const indexed = ways.map(indexedPartOf);
+  const hasIndex = ways.length > 0 && indexed.every(parts => parts.length > 0);
+  if (!hasIndex || (mayBeFew && !(await seqAt(MOST_READ_IN_TURN, rows, seq)))) {
+    return { query: matches, by: seq };
   }
-  if (ways.some(way => indexable(way).length === 0)) {
-    return { query: await byReading(db, table, query), by: seq };
+  const planned =
+    isPostgres(db) &&
+    (await leftToPlanner(db, table, { rows, matches, ways, indexed }));
+  if (planned) {
+    return { query: planned, by: seq };
   }
-  if (isPostgres(db)) {
-    return { query: query.where(likeAny(db, table, ways)), by: seq };
-  }
-  const candidates = candidatesIn(table, trigramsOfAny(db, ways));
+  const candidates = candidatesFor(db, table, indexed, agentId);
   return {
     // The plus keeps SQLite from asking the index about each row in turn.
-    query: query.innerJoin(candidates.as('candidate'), join =>
+    query: matches.innerJoin(candidates.as('candidate'), join =>
       join.onRef(seq, '=', sql`+candidate.seq`),
     ),
     by: 'candidate.seq',

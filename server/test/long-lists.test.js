@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { MOST_COUNTED_MATCHES } from '../../rules/limits.js';
 import { now } from '../clock.js';
 import { MOST_READ_IN_TURN } from '../db/search.js';
+import { searchable } from '../resources/trackings/serials.js';
 import { sampleSerial } from '../samples/serials.js';
 import { plantReceipt, RECEIPT } from './support/builders.js';
 import { ok, openWarehouse } from './support/warehouse.js';
@@ -21,7 +22,7 @@ const plant = (searchText, columns) =>
   plantReceipt(db, {
     agentId: agent.id,
     status: 'Shipped',
-    searchText,
+    ...searchable(searchText),
     ...columns,
   });
 
@@ -33,7 +34,7 @@ for (let planted = 0; planted < MOST_READ_IN_TURN; planted += BATCH) {
     number: `OLD${planted + at}`,
     agentId: agent.id,
     status: 'Shipped',
-    searchText: UPS,
+    ...searchable(UPS),
     createdAt: now(),
     updatedAt: now(),
   }));
@@ -93,9 +94,27 @@ test('matches are counted in both tabs, up to a limit', async () => {
   });
 });
 
-test('two characters are found however old or common they are', async () => {
-  await assertFinds(agent, { q: 'qx' }, [shipped, oldest]);
+test('one or two characters are found however old or common they are', async () => {
+  for (const q of ['qx', 'q', 'x']) {
+    await assertFinds(agent, { q }, [shipped, oldest]);
+  }
+  await assertFinds(agent, { q: 'xq' }, []);
   await assertFinds(admin, { q: 'qx', order: 'oldest' }, [oldest, shipped]);
   const { items } = await listed(agent, { q: '1z', limit: 200 });
   assert.equal(items.length, 200);
+});
+
+test('a reassigned receipt is found by its new agent', async () => {
+  const moved = await plant('MOVED123', {
+    agentId: others.agentId,
+    status: 'Received',
+  });
+  await assertFinds(agent, { q: 'moved' }, []);
+  await ok(
+    admin.post(`/receipts/${moved.id}/reassign`, {
+      agentId: agent.id,
+      note: 'Claimed',
+    }),
+  );
+  await assertFinds(agent, { q: 'moved' }, [moved]);
 });

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { isPostgres } from '../dialect.js';
 import { tablesOf } from '../tables.js';
 
+const RECEIPT_TEXTS = ['number', 'temp_code', 'search_text', 'letters'];
+
 export async function up(db) {
   const tables = tablesOf(db);
   const run = async statements => {
@@ -15,9 +17,13 @@ export async function up(db) {
   await run([
     // The numbers of a receipt's trackings, so that one agent's search is one pass over one index.
     `alter table receipts add column search_text text not null default ''`,
+    `alter table receipts add column letters text not null default ''`,
     ...dialect.setUp,
-    ...dialect.trigrams('tracking_serials', ['search_text']),
-    ...dialect.trigrams('receipts', ['number', 'temp_code', 'search_text']),
+    ...dialect.trigrams('tracking_serials', ['search_text', 'letters']),
+    ...dialect.trigrams('receipts', [
+      ...RECEIPT_TEXTS,
+      ...dialect.receiptMarks,
+    ]),
     ...dialect.trigrams('invoices', ['number']),
     ...['agents', 'receipts', 'trackings'].flatMap(dialect.logChanges),
   ]);
@@ -32,6 +38,7 @@ async function serials({ table, index }, { counter }) {
     key: 'text not null',
     searchText: 'text not null',
     reversedText: 'text not null',
+    letters: 'text not null',
     // The scan that brought this number, for Undo.
     scanId: 'text',
   });
@@ -44,12 +51,16 @@ async function serials({ table, index }, { counter }) {
 const SQLITE = {
   counter: 'integer',
   setUp: [
+    // One trigram that rules out nearly all other agents' receipts.
+    `alter table receipts add column agent_mark text generated always as (substr(agent_id, -3))`,
     `create index receipts_search on receipts (agent_id, tab, seq, number, search_text)`,
     `create table changes (seq integer primary key, table_name text not null, record_seq integer not null)`,
   ],
+  receiptMarks: ['agent_mark'],
   trigrams(table, columns) {
     const index = `${table}_trigrams`;
     const valuesOf = row => ['seq', ...columns].map(name => `${row}.${name}`);
+    const changed = columns.map(name => `old.${name} is not new.${name}`);
     const add = `insert into ${index} (rowid, ${columns}) values (${valuesOf('new')});`;
     const remove = `insert into ${index} (${index}, rowid, ${columns}) values ('delete', ${valuesOf('old')});`;
     return [
@@ -59,7 +70,8 @@ const SQLITE = {
       `insert into ${index} (${index}, rank) values ('pgsz', 500)`,
       `create trigger ${index}_insert after insert on ${table} begin ${add} end`,
       `create trigger ${index}_delete after delete on ${table} begin ${remove} end`,
-      `create trigger ${index}_update after update of ${columns} on ${table} begin ${remove} ${add} end`,
+      `create trigger ${index}_update after update on ${table}
+        when ${changed.join(' or ')} begin ${remove} ${add} end`,
     ];
   },
   logChanges: table =>
@@ -84,11 +96,13 @@ const POSTGRES = {
       insert into changes (table_name, record_seq) values (tg_table_name, new.seq);
       return null; end $$`,
   ],
+  receiptMarks: [],
   trigrams: (table, columns) =>
-    columns.map(
-      column =>
-        `create index ${table}_${column}_trigrams on ${table} using gin (${column} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
-    ),
+    columns.flatMap(column => [
+      `create index ${table}_${column}_trigrams on ${table} using gin (${column} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+      // With the usual 100 samples, one chance hit has the planner read the whole table.
+      `alter table ${table} alter ${column} set statistics 1000`,
+    ]),
   logChanges: table => [
     `create trigger ${table}_log after insert or update on ${table} for each row execute function log_change()`,
   ],

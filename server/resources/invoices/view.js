@@ -1,4 +1,4 @@
-import { numberSought } from '../../../rules/invoices.js';
+import { INVOICE_PREFIX, numberSought } from '../../../rules/invoices.js';
 import { toDollars } from '../../../rules/money.js';
 import { among } from '../../db/lists.js';
 import { search } from '../../db/search.js';
@@ -61,13 +61,19 @@ async function balanceOf(db, user, agentId) {
   return toDollars(cents ?? 0);
 }
 
+// What no number can hold is not looked for.
+function waysOf(q) {
+  const number = numberSought(q);
+  return INVOICE_PREFIX.includes(number.replace(/\d/g, '')) ? [{ number }] : [];
+}
+
 export async function listInvoices(db, user, { agentId, q, ...page }) {
   const invoices = selectVisible(db, user, 'invoices').$call(
     whereGiven({ agentId }),
   );
   const { query, by } = await search(db, 'invoices', invoices, {
-    ways: q && [{ number: numberSought(q) }],
-    ofOneAgent: isOfOneAgent(user, agentId),
+    ways: q && waysOf(q),
+    mayBeFew: isOfOneAgent(user, agentId),
   });
   return {
     ...(await pageOf(query.$call(withAgent('invoices')), page, {

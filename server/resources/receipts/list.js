@@ -19,44 +19,49 @@ async function receiptsListed(db, user, { tab, q, status, agentId }) {
   const receipts = selectVisible(db, user, 'receipts')
     .$call(whereGiven({ tab, agentId }))
     .$call(whereAnyOf('status', status));
+  const isPending =
+    tab === 'pending' ||
+    status?.split(',').every(one => RECEIPT_TABS.pending.includes(one));
   const { query, by } = await search(db, 'receipts', receipts, {
     ways: q && waysOf(q),
-    ofOneAgent: isOfOneAgent(user, agentId),
+    mayBeFew: isPending || isOfOneAgent(user, agentId),
+    agentId: user.agentId ?? agentId,
   });
   // Pending cargo is recent, which rules out years of matches unread.
-  const oldest = receipts.select('seq').orderBy('seq').limit(1);
-  return {
-    query: q && tab === 'pending' ? query.where(by, '>=', oldest) : query,
-    by,
-  };
+  const oldest = db
+    .selectFrom('receipts')
+    .select('seq')
+    .where('tab', '=', 'pending')
+    .orderBy('seq')
+    .limit(1);
+  return { query: q && isPending ? query.where(by, '>=', oldest) : query, by };
 }
 
 export async function listReceipts(db, user, input) {
   const { limit, cursor, order, ...filters } = input;
-  const { query, by } = await receiptsListed(db, user, filters);
-
-  // The page is chosen from the indexes alone. With the agents joined in,
-  // SQLite would sort every match of a filter on several statuses.
-  const direction = order === 'oldest' ? 'asc' : 'desc';
-  const list = await pageOf(
-    query.select(by),
-    { limit, cursor },
-    {
-      by: [by],
-      direction,
-      present: rows => receiptsAt(db, user, rows, direction),
-    },
-  );
+  const page = pageOfReceipts(db, user, filters, { limit, cursor, order });
   if (!filters.tab) {
-    return list;
+    return page;
   }
-  const shown = list.items.length;
-  const tellsCount =
-    !cursor && (!list.nextCursor || shown >= MOST_COUNTED_MATCHES);
-  const counts = filters.q
-    ? await countMatches(db, user, filters, tellsCount ? shown : null)
-    : await countTabs(db, user, filters);
+  const [list, counts] = await Promise.all([
+    page,
+    filters.q
+      ? countMatches(db, user, filters, !cursor && page)
+      : countTabs(db, user, filters),
+  ]);
   return { ...list, counts };
+}
+
+// The page is chosen from the indexes alone. With the agents joined in,
+// SQLite would sort every match of a filter on several statuses.
+async function pageOfReceipts(db, user, filters, { order, ...page }) {
+  const { query, by } = await receiptsListed(db, user, filters);
+  const direction = order === 'oldest' ? 'asc' : 'desc';
+  return pageOf(query.select(by), page, {
+    by: [by],
+    direction,
+    present: rows => receiptsAt(db, user, rows, direction),
+  });
 }
 
 async function receiptsAt(db, user, page, direction) {
@@ -82,9 +87,14 @@ async function countTabs(db, user, { status, agentId }) {
   return { pending, shipped: Math.max(0, all - pending) };
 }
 
-// `shown` is the count of the tab in `filters`, if its page has told already.
-async function countMatches(db, user, filters, shown) {
+// The first page of the tab in `filters` often tells that tab's count.
+async function countMatches(db, user, filters, firstPage) {
   async function countIn(tab) {
+    const { items, nextCursor } =
+      (tab === filters.tab && (await firstPage)) || {};
+    if (items && (!nextCursor || items.length >= MOST_COUNTED_MATCHES)) {
+      return Math.min(items.length, MOST_COUNTED_MATCHES);
+    }
     const { query, by } = await receiptsListed(db, user, { ...filters, tab });
     const newest = query
       .select(by)
@@ -92,10 +102,9 @@ async function countMatches(db, user, filters, shown) {
       .limit(MOST_COUNTED_MATCHES);
     return count(db.selectFrom(newest.as('matches')));
   }
-  const counts = {};
-  for (const tab of Object.keys(RECEIPT_TABS)) {
-    const known = tab === filters.tab ? shown : null;
-    counts[tab] = Math.min(known ?? (await countIn(tab)), MOST_COUNTED_MATCHES);
-  }
-  return counts;
+  const [pending, shipped] = await Promise.all([
+    countIn('pending'),
+    countIn('shipped'),
+  ]);
+  return { pending, shipped };
 }

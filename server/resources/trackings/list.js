@@ -12,16 +12,11 @@ import { presentTracking, selectTrackings } from './queries.js';
 const FEW = 1500;
 
 // Pages by the matching number, which is read in order. A box that matches by two comes once.
-async function searching(db, trackings, q, ofOneAgent) {
+async function searching(db, numbers, q, mayBeFew) {
   const term = foldLookalikes(readSerial(q).key);
-  const numbers = trackings.innerJoin(
-    'trackingSerials',
-    'trackingSerials.trackingId',
-    'trackings.id',
-  );
   const { query, by } = await search(db, 'trackingSerials', numbers, {
     ways: term ? [{ searchText: term }] : [],
-    ofOneAgent,
+    mayBeFew,
   });
   const earlierMatch = db
     .selectFrom('trackingSerials as earlier')
@@ -29,7 +24,12 @@ async function searching(db, trackings, q, ofOneAgent) {
     .whereRef('earlier.trackingId', '=', 'trackingSerials.trackingId')
     .whereRef('earlier.seq', '<', 'trackingSerials.seq')
     .where(holds(db, 'earlier.searchText', term));
-  return { query: query.where(eb => eb.not(eb.exists(earlierMatch))), by };
+  return {
+    query: query
+      .where(eb => eb.not(eb.exists(earlierMatch)))
+      .select('trackingSerials.trackingId as id'),
+    by,
+  };
 }
 
 // Most agents have so few boxes that it is quicker to start from their receipts.
@@ -80,10 +80,19 @@ export async function listTrackings(
     .$if(unlinked != null, all =>
       all.where('trackings.receiptId', unlinked ? 'is' : 'is not', null),
     );
+  // An undone tracking has no numbers, so only a filter needs the trackings themselves.
+  const numbers =
+    isAdmin(user) && !status && unlinked == null
+      ? db.selectFrom('trackingSerials')
+      : trackings.innerJoin(
+          'trackingSerials',
+          'trackingSerials.trackingId',
+          'trackings.id',
+        );
   const { query, by } = q
-    ? await searching(db, trackings, q, Boolean(few))
-    : { query: trackings, by: 'trackings.seq' };
-  return pageOf(query.select(['trackings.id', by]), page, {
+    ? await searching(db, numbers, q, Boolean(few || status || unlinked))
+    : { query: trackings.select('trackings.id'), by: 'trackings.seq' };
+  return pageOf(query.select(by), page, {
     by: [by],
     present: rows => presentPage(db, user, rows),
   });

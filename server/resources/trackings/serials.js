@@ -1,11 +1,18 @@
 import { longestForm, searchTextOf } from '../../../rules/lookup/lookUp.js';
 import { readSerial } from '../../../rules/serials/readSerial.js';
-import { precompiled } from '../../db/precompiled.js';
+import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { lockRows } from '../../db/locks.js';
+import { lettersOf } from '../../db/trigrams.js';
 
 // The two indexes of numbers: a row for each in `trackingSerials`, and all of a receipt's in its `searchText`.
 
 export const reversed = text => [...text].reverse().join('');
+
+// The columns that `search` reads.
+export const searchable = searchText => ({
+  searchText,
+  letters: lettersOf(searchText),
+});
 
 export function serialRow(trackingId, reading) {
   const searchText = searchTextOf(reading);
@@ -14,23 +21,21 @@ export function serialRow(trackingId, reading) {
     trackingId,
     serial,
     key,
-    searchText,
+    ...searchable(searchText),
     reversedText: reversed(searchText),
   };
 }
 
-export const receiptSearchText = serials =>
-  serials.map(serial => longestForm(readSerial(serial))).join(' ');
+export const searchableReceipt = serials =>
+  searchable(serials.map(serial => longestForm(readSerial(serial))).join(' '));
 
-const insertSerial = precompiled((db, slot) =>
-  db.insertInto('trackingSerials').values({
-    trackingId: slot('trackingId'),
-    serial: slot('serial'),
-    key: slot('key'),
-    searchText: slot('searchText'),
-    reversedText: slot('reversedText'),
-    scanId: slot('scanId'),
-  }),
+// prettier-ignore
+const COLUMNS = [
+  'trackingId', 'serial', 'key', 'searchText', 'letters', 'reversedText', 'scanId',
+];
+
+const insertSerial = precompiled(db =>
+  db.insertInto('trackingSerials').values(slotsFor(COLUMNS)),
 );
 
 export async function addSerials(trx, trackingId, readings, scanId) {
@@ -52,7 +57,7 @@ export async function reindexReceipt(trx, receiptId) {
     .execute();
   await trx
     .updateTable('receipts')
-    .set({ searchText: receiptSearchText(rows.map(row => row.serial)) })
+    .set(searchableReceipt(rows.map(row => row.serial)))
     .where('id', '=', receiptId)
     .execute();
 }
