@@ -4,13 +4,50 @@ import {
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
+import { inWorker } from '../workers.js';
 import { Connection } from './sqlite-connection.js';
 
-// A deferred transaction that starts writing fails at once if another process
-// wrote first. An immediate one waits its turn.
-class ImmediateDriver extends SqliteDriver {
+// SQLite commits to a log, and copies it into the file during a later commit, while
+// every request waits. A worker does that sooner, so little or nothing is left to copy.
+const CHECKPOINT_AT_PAGES = { worker: 500, own: 4000 };
+const CHECKPOINT = new URL('./checkpoint.js', import.meta.url);
+
+class Driver extends SqliteDriver {
+  #database;
+  #checkpoint = null;
+
+  constructor(database) {
+    super({ database });
+    this.#database = database;
+  }
+
+  // A deferred transaction that starts writing fails at once if another process
+  // wrote first. An immediate one waits its turn.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  async commitTransaction(connection) {
+    await super.commitTransaction(connection);
+    // The log is as safe as the file, so a copy that fails loses nothing.
+    this.#checkpoint ??= this.#checkpointIfDue()
+      .catch(() => {})
+      .finally(() => (this.#checkpoint = null));
+  }
+
+  async #checkpointIfDue() {
+    const [{ log, checkpointed }] = this.#database.rowsOf(
+      'pragma wal_checkpoint(noop)',
+      [],
+    );
+    if (log - checkpointed >= CHECKPOINT_AT_PAGES.worker) {
+      await inWorker(CHECKPOINT, 'checkpoint', this.#database.name);
+    }
+  }
+
+  async destroy() {
+    await this.#checkpoint;
+    await super.destroy();
   }
 }
 
@@ -50,8 +87,9 @@ export function sqliteDialect(file) {
   // Not stored in the file: a reopened WAL database falls back to NORMAL.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_AT_PAGES.own}`);
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new Driver(database),
     createAdapter: () => new Adapter(database),
   });
 }

@@ -1,8 +1,12 @@
-// For `.$call()`: a table's rows, each with its agent's code and name.
-export const withAgent = table => query =>
+// For `.$call()`: a table's rows, or some `columns` of them, each with its agent's code and name.
+export const withAgent = (table, columns) => query =>
   query
     .innerJoin('agents', 'agents.id', `${table}.agentId`)
-    .selectAll(table)
+    .$call(all =>
+      columns
+        ? all.select(columns.map(column => `${table}.${column}`))
+        : all.selectAll(table),
+    )
     .select(['agents.code as agentCode', 'agents.name as agentName']);
 
 export const agentOf = row => ({

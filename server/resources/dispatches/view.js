@@ -1,3 +1,4 @@
+import { paced } from '../../db/pace.js';
 import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
 import { historyOf } from '../movements/view.js';
@@ -59,10 +60,13 @@ export const receiptsIn = precompiledReceipts((receipts, slot) =>
 
 export async function getDispatch(db, user, { id }) {
   const dispatch = await findDispatch(db, id);
-  const receipts = await receiptsIn(db, dispatch);
+  const receipts = [];
+  for await (const row of paced(await receiptsIn(db, dispatch))) {
+    receipts.push(presentReceipt(user, row));
+  }
   return {
     ...dispatch,
-    receipts: receipts.map(row => presentReceipt(user, row)),
+    receipts,
     movements: await historyOf(db, user, 'dispatchId', id),
   };
 }

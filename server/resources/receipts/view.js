@@ -1,10 +1,13 @@
+import { RECEIPT_COLUMNS } from '../../../rules/lookup/feedRows.js';
 import { precompiled } from '../../db/precompiled.js';
 import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
 import { agentOf, withAgent } from '../agents/summary.js';
 
 export const selectReceipts = (db, user) =>
-  selectVisible(db, user, 'receipts').$call(withAgent('receipts'));
+  selectVisible(db, user, 'receipts').$call(
+    withAgent('receipts', RECEIPT_COLUMNS),
+  );
 
 // `(db, values) => rows` among every agent's receipts, so for staff only.
 export const precompiledReceipts = narrow =>
