@@ -57,7 +57,12 @@ export class Connection extends Database {
 
   // A second connection to the same file, which sees only what is committed.
   get reader() {
-    return (this.#reader ??= new Connection(this.name, { readonly: true }));
+    if (!this.#reader) {
+      this.#reader = new Connection(this.name, { readonly: true });
+      // Every commit empties its cache, so a large one would only hold memory.
+      this.#reader.pragma('cache_size = -2000');
+    }
+    return this.#reader;
   }
 
   close() {
