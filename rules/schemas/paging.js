@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { text, wholeNumber } from './fields.js';
 
 const PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 const MAX_CURSOR_LENGTH = 400;
 
 /** The query of a list: its own filters, plus `limit` and `cursor`. */

@@ -41,10 +41,6 @@ async function commitSome(db, waiting) {
         group.push(waiting.shift());
         outcomes.push(await attempt(trx, group.at(-1)));
       }
-      // A long write is committed in a turn of its own.
-      if (performance.now() > turnEnds + TURN_MS) {
-        await letOthersArrive();
-      }
       return outcomes;
     });
     answers.forEach(answer => answer());

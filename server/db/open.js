@@ -3,6 +3,7 @@ import path from 'node:path';
 import { CamelCasePlugin, Kysely } from 'kysely';
 import { OperatorError } from '../operator-error.js';
 import { migrate } from './migrate.js';
+import { pacingPlugin } from './pace.js';
 import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
@@ -17,7 +18,10 @@ export async function openDatabase({ databaseUrl, dataDir, inMemory }) {
   try {
     db = new Kysely({
       dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(file),
-      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+      plugins: [
+        new CamelCasePlugin({ maintainNestedObjectKeys: true }),
+        ...(databaseUrl ? [] : [pacingPlugin]),
+      ],
     });
     await migrate(db);
     return db;

@@ -1,23 +1,21 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-// SQLite answers without ever leaving the event loop, so a run of queries holds
-// it until the run ends.
+// SQLite answers without ever leaving the event loop, so a run of queries would
+// hold it until the run ends.
 export const TURN_MS = 4;
-// Reading this many records, or answering with them, takes a turn by itself.
-const MANY = 100;
 
-// For `for await`: the items, with a pause for other requests now and then.
-export async function* paced(items) {
-  const areMany = items.length >= MANY;
-  let turnEnds = areMany ? 0 : performance.now() + TURN_MS;
-  for (const item of items) {
-    if (performance.now() > turnEnds) {
-      await letOthersRun();
-      turnEnds = performance.now() + TURN_MS;
-    }
-    yield item;
+let turnEnds = null;
+
+// Answers a query's `result`, after a pause for other requests if the turn is over.
+export function paced(result) {
+  if (turnEnds === null) {
+    turnEnds = performance.now() + TURN_MS;
+    setImmediate(() => (turnEnds = null));
   }
-  if (areMany) {
-    await letOthersRun();
-  }
+  return performance.now() > turnEnds ? letOthersRun(result) : result;
 }
+
+export const pacingPlugin = {
+  transformQuery: ({ node }) => node,
+  transformResult: async ({ result }) => paced(result),
+};

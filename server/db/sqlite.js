@@ -5,11 +5,12 @@ import {
   SqliteDriver,
 } from 'kysely';
 import { inWorker } from '../workers.js';
+import { paced } from './pace.js';
 import { Connection } from './sqlite-connection.js';
 
 // SQLite commits to a log, and copies it into the file during a later commit, while
 // every request waits. A worker does that sooner, so little or nothing is left to copy.
-const CHECKPOINT_AT_PAGES = { worker: 500, own: 4000 };
+const CHECKPOINT_AT_PAGES = { worker: 500, own: 10_000 };
 const CHECKPOINT = new URL('./checkpoint.js', import.meta.url);
 
 class Driver extends SqliteDriver {
@@ -69,7 +70,7 @@ class Adapter extends SqliteAdapter {
   runPrecompiled(db, compiled, parameters) {
     const writer = this.#writer;
     if (db.isTransaction === writer.inTransaction) {
-      return writer.rowsOf(compiled.sql, parameters);
+      return paced(writer.rowsOf(compiled.sql, parameters));
     }
     const isSelect = compiled.query.kind === 'SelectQueryNode';
     if (isSelect && !db.isTransaction && !writer.memory) {

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { sqliteFileIn } from '../db/open.js';
 import { precompiled } from '../db/precompiled.js';
 import { inTransaction } from '../db/transaction.js';
+import { until } from './support/command.js';
 import { warehouseFor } from './support/warehouse.js';
 
 const ON_DISK = { postgres: false, inMemory: false };
@@ -69,4 +72,26 @@ test('a read goes on beside an open write, and does not see it', async t => {
     assert.deepEqual(await stored(db), []);
   });
   assert.deepEqual(await stored(db), ['a']);
+});
+
+test('a long write lets other work run before it ends', async t => {
+  const { db } = await warehouseFor(t, ON_DISK);
+  await inTransaction(db, async trx => {
+    let othersRan = false;
+    setImmediate(() => (othersRan = true));
+    for (let count = 0; count < 100_000 && !othersRan; count++) {
+      await store(trx, `name ${count}`);
+    }
+    assert.ok(othersRan);
+  });
+});
+
+test('a large write reaches the file itself with no further write', async t => {
+  const { db, settings } = await warehouseFor(t, ON_DISK);
+  const name = 'x'.repeat(3_000_000);
+  await inTransaction(db, trx => store(trx, name));
+  await until(
+    () => statSync(sqliteFileIn(settings.dataDir)).size > name.length,
+  );
+  assert.deepEqual(await stored(db), [name]);
 });

@@ -41,7 +41,7 @@ const selectToken = batched('hash', (db, hashes) =>
 // The active user who holds this token, as operations receive them.
 export async function holderOf(db, kind, token) {
   const [found] = await selectToken(db, hashOf(token));
-  if (found?.kind !== kind || found.expiresAt <= now()) {
+  if (found?.kind !== kind || Date.parse(found.expiresAt) <= Date.now()) {
     return undefined;
   }
   const { id, role, agentId, sessionId } = found;

@@ -1,5 +1,4 @@
 import { among } from '../../db/lists.js';
-import { paced } from '../../db/pace.js';
 import { statusChanged } from '../../http/refusals/receipts.js';
 import {
   coveredReceiptChanged,
@@ -116,7 +115,7 @@ export async function deliverNote(trx, user, input) {
     : note;
 
   const signing = await signingOf(trx, note.id);
-  for await (const receipt of paced(receipts)) {
+  for (const receipt of receipts) {
     await changeStatus(trx, user, receipt, {
       status: 'Delivered',
       signer: signed.signerName,

@@ -1,5 +1,4 @@
 import { happenedAt } from '../../clock.js';
-import { paced } from '../../db/pace.js';
 import { insertRecord, nextNumber } from '../../db/records.js';
 import { statusChanged } from '../../http/refusals/receipts.js';
 import {
@@ -80,7 +79,7 @@ export async function sendDispatch(trx, user, input) {
   if (!receipts.length) {
     throw dispatchEmpty(dispatch);
   }
-  for await (const receipt of paced(receipts)) {
+  for (const receipt of receipts) {
     await changeStatus(trx, user, receipt, { status: 'Shipped' });
   }
   return updateDispatch(trx, dispatch, {

@@ -1,4 +1,3 @@
-import { paced } from '../../db/pace.js';
 import { pageOf, whereAnyOf } from '../../http/paging.js';
 import { notFound } from '../../http/refusals/general.js';
 import { historyOf } from '../movements/view.js';
@@ -60,13 +59,11 @@ export const receiptsIn = precompiledReceipts((receipts, slot) =>
 
 export async function getDispatch(db, user, { id }) {
   const dispatch = await findDispatch(db, id);
-  const receipts = [];
-  for await (const row of paced(await receiptsIn(db, dispatch))) {
-    receipts.push(presentReceipt(user, row));
-  }
+  const receipts = await receiptsIn(db, dispatch);
+  const movements = await historyOf(db, user, 'dispatchId', id);
   return {
     ...dispatch,
-    receipts,
-    movements: await historyOf(db, user, 'dispatchId', id),
+    receipts: receipts.map(row => presentReceipt(user, row)),
+    movements,
   };
 }

@@ -8,7 +8,6 @@ import {
 import { findVisible } from '../../http/scope.js';
 import { changeTracking } from './change.js';
 import { lockRows } from '../../db/locks.js';
-import { paced } from '../../db/pace.js';
 import { selectTrackings } from './queries.js';
 import { reindexReceipt } from './serials.js';
 
@@ -41,7 +40,7 @@ export async function linkTrackings(
     throw unknownTracking(field, unknown);
   }
   const joining = rows.filter(row => row.receiptId !== receiptId);
-  for await (const row of paced(joining)) {
+  for (const row of joining) {
     if (row.receiptId) {
       throw onAnotherReceipt(field, row);
     }
@@ -73,7 +72,7 @@ export async function unlinkTrackings(trx, user, receiptId, ids) {
   }
   const rows = await lockedRows(trx, user, ids);
   const leaving = rows.filter(row => row.receiptId === receiptId);
-  for await (const row of paced(leaving)) {
+  for (const row of leaving) {
     const status = trackingStatusWhen(row.status, { linked: false });
     await changeTracking(
       trx,
