@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { UNKNOWN_AGENT } from '../../rules/schemas/agents';
+import { createReceipt } from '../../src/api/receipts/details';
 import {
   fill,
   gone,
@@ -152,6 +153,16 @@ test('trying again after a refused hand-over makes no second receipt', async () 
     { status: 'Received', description: 'Sample goods, recounted' },
   ]);
   expect(kindsOf(receipts[0].movements[0])).toEqual(['photo', 'signature']);
+});
+
+test('receipts that are made in the same moment get different temporary codes', () => {
+  const details = { agentId: UNKNOWN_AGENT.id, trackingIds: [] };
+  const codes = Array.from(
+    { length: 20 },
+    () => createReceipt(details).receipt.tempCode,
+  );
+  // One pair in a million is alike by chance.
+  expect(new Set(codes).size).toBeGreaterThan(15);
 });
 
 test('offline, a box goes from its scan to its delivery under a temporary code', async () => {
