@@ -1,5 +1,8 @@
 import axe from 'axe-core';
 
+const LOOKS = 5;
+const BETWEEN_LOOKS_MS = 300;
+
 /** Waits until nothing slides, fades or loads. */
 export const settle = ({ page }) =>
   page.waitForFunction(
@@ -42,8 +45,7 @@ function findOverflow() {
   return faults;
 }
 
-/** What axe-core objects to on the screen in front, and any text that overflows. */
-export async function faultsOn(phone) {
+async function inspect(phone) {
   const { page } = phone;
   await settle(phone);
   if (!(await page.evaluate(() => 'axe' in window))) {
@@ -53,4 +55,17 @@ export async function faultsOn(phone) {
     ...(await page.evaluate(runAxe)),
     ...(await page.evaluate(findOverflow)),
   ];
+}
+
+/**
+ * What axe-core objects to on the screen in front, and any text that overflows.
+ * A dialog that is opening or a toast that is fading has faults that pass.
+ */
+export async function faultsOn(phone, looksLeft = LOOKS) {
+  const faults = await inspect(phone);
+  if (faults.length === 0 || looksLeft === 1) {
+    return faults;
+  }
+  await phone.page.waitForTimeout(BETWEEN_LOOKS_MS);
+  return faultsOn(phone, looksLeft - 1);
 }
