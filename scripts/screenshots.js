@@ -4,6 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { launchBrowser } from '../e2e/support/browser.js';
 import { openPhone } from '../e2e/support/phone.js';
+import { gone } from '../e2e/support/steps.js';
 import { takeTour, TOURS } from '../e2e/tour/index.js';
 import { settle } from '../e2e/tour/inspect.js';
 import { withSampleWarehouse } from '../e2e/tour/sample.js';
@@ -52,6 +53,7 @@ async function takeShots(browser, url) {
       if (Object.values(PICTURES).includes(stop)) {
         // Thumbnails are fetched after their screen is drawn.
         await phone.page.waitForTimeout(1000);
+        await gone(phone, 'Waiting to sync.');
         await settle(phone);
         shots.set(stop, await phone.page.screenshot());
       }
