@@ -8,7 +8,7 @@ const SHORTEST = { ending: 4, part: 3, near: 8 };
 const LONGEST_PART = 40;
 
 // Every other form of a number is an ending of this one.
-export const longestForm = ({ forms }) =>
+const longestForm = ({ forms }) =>
   forms.reduce((a, b) => (b.length > a.length ? b : a));
 
 // What an index holds of a number for finding its parts.

@@ -1,6 +1,7 @@
 import { MAX_SCAN_LENGTH, readSerial } from '../serials/readSerial.js';
 import { readReceiptNumber } from '../serials/receiptNumber.js';
 import { plainText } from '../serials/unwrap.js';
+import { foldLookalikes } from './nearMisses.js';
 
 const PART_OF_NUMBER = /^(?:W|W?R\d*|\d{1,12})$/;
 
@@ -13,7 +14,7 @@ const NUMBER_AMONG_WORDS = [
 
 /*
  * The ways to read a search of receipts; a receipt is found when it meets any one in full. Each has
- * `number` (a part of the receipt number), `tempCode`, `serial` (a part of one of its trackings' numbers)
+ * `number` (a part of the receipt number), `tempCode`, `serial` (a part of a tracking's `searchTextOf`)
  * or `number` and `serial` together. With none, nothing can match.
  */
 export function readReceiptSearch(text) {
@@ -45,5 +46,7 @@ export function readReceiptSearch(text) {
       ways.push(both);
     }
   }
-  return ways;
+  return ways.map(way =>
+    way.serial ? { ...way, serial: foldLookalikes(way.serial) } : way,
+  );
 }

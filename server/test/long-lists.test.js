@@ -105,16 +105,16 @@ test('one or two characters are found however old or common they are', async () 
 });
 
 test('a reassigned receipt is found by its new agent', async () => {
-  const moved = await plant('MOVED123', {
+  const moved = await plant('STRAY123', {
     agentId: others.agentId,
     status: 'Received',
   });
-  await assertFinds(agent, { q: 'moved' }, []);
+  await assertFinds(agent, { q: 'stray' }, []);
   await ok(
     admin.post(`/receipts/${moved.id}/reassign`, {
       agentId: agent.id,
       note: 'Claimed',
     }),
   );
-  await assertFinds(agent, { q: 'moved' }, [moved]);
+  await assertFinds(agent, { q: 'stray' }, [moved]);
 });

@@ -141,6 +141,7 @@ test('receipts are searched by their number, a tracking number or both', async t
     'new 7k2q': ['WR1002'],
     '1z': ['WR1001'],
     [UPS.slice(3, 11).toLowerCase()]: ['WR1001'],
+    [UPS.replaceAll('0', 'O').replaceAll('1', 'I')]: ['WR1001'],
     [FEDEX_SCAN]: ['WR1002'],
     [`wr 1002 ${FEDEX.replace(/(.{4})/g, '$1 ')}`]: ['WR1002'],
     [`${UPS} 1001`]: ['WR1001'],

@@ -1,4 +1,4 @@
-import { longestForm, searchTextOf } from '../../../rules/lookup/lookUp.js';
+import { searchTextOf } from '../../../rules/lookup/lookUp.js';
 import { readSerial } from '../../../rules/serials/readSerial.js';
 import { precompiled, slotsFor } from '../../db/precompiled.js';
 import { lockRows } from '../../db/locks.js';
@@ -27,7 +27,7 @@ export function serialRow(trackingId, reading) {
 }
 
 export const searchableReceipt = serials =>
-  searchable(serials.map(serial => longestForm(readSerial(serial))).join(' '));
+  searchable(serials.map(serial => searchTextOf(readSerial(serial))).join(' '));
 
 // prettier-ignore
 const COLUMNS = [

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { RECEIPT_COLUMNS } from '../../../rules/lookup/feedRows';
+import { searchTextOf } from '../../../rules/lookup/lookUp';
 import { readSerial } from '../../../rules/serials/readSerial';
 import { RECEIPT_TABS } from '../../../rules/statuses';
 import {
@@ -55,7 +56,7 @@ const searchFor = q =>
     q,
     serial => receipt =>
       trackingsOf(receipt).some(box =>
-        readSerial(box.serial).key.includes(serial),
+        searchTextOf(readSerial(box.serial)).includes(serial),
       ),
   );
 
