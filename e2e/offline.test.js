@@ -9,7 +9,7 @@ import {
   gone,
   openTab,
   see,
-  signIn,
+  signInForOffline,
   signOnPad,
   tap,
 } from './support/steps.js';
@@ -28,9 +28,7 @@ async function startRound(t, count) {
   }
 
   const phone = await openPhone();
-  const indexed = phone.page.waitForResponse(/\/lookup\/changes/);
-  await signIn(phone, admin);
-  await (await indexed).finished();
+  await signInForOffline(phone, admin);
   await openTab(phone, 'More');
   await tap(phone, 'Deliver cargo');
   await see(phone, 'WR1001');

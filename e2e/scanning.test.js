@@ -12,7 +12,7 @@ import {
   fill,
   openTab,
   see,
-  signIn,
+  signInForOffline,
   tap,
 } from './support/steps.js';
 
@@ -30,10 +30,7 @@ async function startDock(t) {
   );
   const receipt = await createReceipt(admin, { trackingIds: [id] });
   const phone = await openPhone();
-  await Promise.all([
-    phone.page.waitForResponse(/lookup\/changes/),
-    signIn(phone, login),
-  ]);
+  await signInForOffline(phone, login);
   return { phone, admin, receipt };
 }
 

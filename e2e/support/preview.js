@@ -19,7 +19,7 @@ export async function preparePreview(options) {
     t.after(async () => {
       for (const { page } of t.passed ? [] : phones) {
         t.diagnostic(
-          `On screen:\n${await page.locator('body').ariaSnapshot()}`,
+          `On screen:\n${await page.locator('body').ariaSnapshot().catch(String)}`,
         );
       }
       await Promise.all(phones.map(phone => phone.close()));

@@ -37,7 +37,7 @@ export const see = (phone, text) => shown(phone, text).first().waitFor();
 export const gone = (phone, text) =>
   shown(phone, text).first().waitFor({ state: 'detached' });
 
-const MOST_SCROLLS = 60;
+const MOST_SCROLLING_MS = 30_000;
 
 // Runs in the page. A wheel would scroll on while the list is still drawing.
 async function scrollOn() {
@@ -52,8 +52,9 @@ async function scrollOn() {
 
 /** Scrolls down the list in front until it has mounted this button. */
 export async function scrollTo(phone, name) {
-  let left = MOST_SCROLLS;
-  while (left-- && !(await button(phone, name).count())) {
+  const deadline = AbortSignal.timeout(MOST_SCROLLING_MS);
+  while (!(await button(phone, name).count())) {
+    deadline.throwIfAborted();
     await phone.page.evaluate(scrollOn);
   }
 }
@@ -62,6 +63,15 @@ export async function signIn(phone, { email, password }) {
   await fill(phone, { Email: email, Password: password });
   await tap(phone, 'Sign in');
   await phone.page.getByRole('tab').first().waitFor();
+}
+
+/** Signs an admin in, and waits until a small warehouse's offline index has arrived. */
+export async function signInForOffline(phone, login) {
+  const [feed] = await Promise.all([
+    phone.page.waitForResponse(/\/lookup\/changes/),
+    signIn(phone, login),
+  ]);
+  await feed.finished();
 }
 
 /** Opens the picker field with this label, and takes the row that has `text`. */

@@ -28,7 +28,7 @@ const receive = tab(
     'ReceiveCargo',
     'Receive cargo',
     'New receipt',
-    'Dropped off by',
+    'Weight (lb)',
     sheet('Agent picker', /^Agent:/, 'A100'),
     sheet('Box picker', 'Choose', 'Damaged'),
     sheet('Signature', 'Sign', 'Sign in the box'),
