@@ -29,7 +29,7 @@ const presentAgent = row => ({ ...row, active: row.active !== 0 });
 const folded = text =>
   text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
-const searchTextOf = ({ code, name, email }) =>
+export const agentSearchText = ({ code, name, email }) =>
   folded(`${code} ${name} ${email}`);
 
 export function listAgents(db, user, { q, active, ...page }) {
@@ -78,7 +78,7 @@ export async function createAgent(trx, user, input) {
   await refuseTakenCode(trx, details.code, details.id);
   const agent = await insertRecord(trx, 'agents', {
     ...details,
-    searchText: searchTextOf(details),
+    searchText: agentSearchText(details),
     createdAt: now(),
   });
   await insertUser(trx, {
@@ -113,7 +113,7 @@ export async function editAgent(trx, user, { id, active, ...changes }) {
   });
   await trx
     .updateTable('agents')
-    .set({ ...changes, searchText: searchTextOf(edited) })
+    .set({ ...changes, searchText: agentSearchText(edited) })
     .where('id', '=', id)
     .execute();
   return getAgent(trx, user, { id });

@@ -4,6 +4,7 @@ import { notFound } from '../../http/refusals/general.js';
 import { selectVisible, staffOnly } from '../../http/scope.js';
 import { agentOf, withAgent } from '../agents/summary.js';
 
+// Answers have the same columns as the phone's offline copy.
 export const selectReceipts = (db, user) =>
   selectVisible(db, user, 'receipts').$call(
     withAgent('receipts', RECEIPT_COLUMNS),
