@@ -103,11 +103,11 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 });
 
-test('ids are random UUIDs', () => {
+test('ids are UUIDs, each later than the last', () => {
   expect(newId()).toMatch(
-    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+    /^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
   );
-  expect(newId()).not.toBe(newId());
+  expect(newId() < newId()).toBe(true);
 });
 
 test('storage outlives the app', async () => {
